@@ -1,0 +1,16 @@
+export const MAX_TRACK_COUNT = 16;
+export const MAX_TAKES_PER_DAY = 2000;
+export const MAX_TAKE_NUMBER = 9999;
+export const MAX_DAY_NUMBER = 9999;
+export const MAX_NAME_LENGTH = 100;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_CAST_PER_PROJECT = 500;
+export const MAX_ABBREVIATIONS_PER_PROJECT = 500;
+export const MAX_SHORTCUT_LENGTH = 8;
+export const MAX_EXPANSION_LENGTH = 200;
+export const MAX_MEMOS_PER_TAKE = 50;
+export const MAX_MEMO_DURATION_MS = 5 * 60 * 1000;
+export const MAX_DOCUMENT_BYTES = 200 * 1024 * 1024;
+export const MAX_IMPORT_FILE_COUNT = 2000;
+export const MAX_IMPORT_CSV_BYTES = 10 * 1024 * 1024;
+export const UNDO_TIMEOUT_MS = 8000;
