@@ -1,0 +1,27 @@
+import abbreviations from './slices/abbreviations';
+import cast from './slices/cast';
+import days from './slices/days';
+import documents from './slices/documents';
+import projects from './slices/projects';
+import reports from './slices/reports';
+import retainedFiles from './slices/retainedFiles';
+import settings from './slices/settings';
+import takes from './slices/takes';
+import trackTemplates from './slices/trackTemplates';
+
+export const persistedReducers = {
+  abbreviations,
+  cast,
+  days,
+  documents,
+  projects,
+  reports,
+  settings,
+  takes,
+  trackTemplates,
+};
+
+/** Reset at each start. */
+export const transientReducers = {
+  retainedFiles,
+};

@@ -1,0 +1,4 @@
+import {EMPTY_LIST} from '../../emptyList';
+
+export const selectAbbreviations = (state, projectId) =>
+  state.abbreviations[projectId] ?? EMPTY_LIST;
