@@ -1,16 +1,23 @@
-import {configureStore} from '@reduxjs/toolkit';
+import {combineReducers, configureStore} from '@reduxjs/toolkit';
+import {persistReducer} from 'redux-persist';
+import {createPersistence} from './persistence';
 import {persistedReducers, transientReducers} from './reducers';
 
+/** Creates the store and starts loading it. Only one store at a time may use the same storage. */
 export function createAppStore(services) {
+  const persistence = createPersistence(services);
   const store = configureStore({
-    reducer: {...persistedReducers, ...transientReducers},
+    reducer: persistReducer(
+      persistence.config,
+      combineReducers({...persistedReducers, ...transientReducers}),
+    ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: {extraArgument: services},
+        thunk: {extraArgument: {...services, persistence}},
         // Both development checks traverse the whole state at each action.
         immutableCheck: false,
         serializableCheck: false,
       }),
   });
-  return {store};
+  return {store, persistor: persistence.start(store)};
 }

@@ -29,16 +29,30 @@ export function createFileStorage(fileSystem) {
   const prepareExport = fileName =>
     prepareDestination(`${fileSystem.CachesDirectoryPath}/exports/${fileName}`);
 
-  async function listFiles(directoryPath) {
+  const createdFilePaths = [];
+
+  function prepareFile(filePath) {
+    createdFilePaths.push(filePath);
+    return prepareDestination(getAbsolutePath(filePath));
+  }
+
+  async function listEntries(directoryPath) {
     if (!(await fileSystem.exists(getAbsolutePath(directoryPath)))) {
       return [];
     }
     const entries = await fileSystem.readDir(getAbsolutePath(directoryPath));
+    return entries.map(entry => ({
+      path: `${directoryPath}/${entry.name}`,
+      isDirectory: entry.isDirectory(),
+    }));
+  }
+
+  async function listFilesRecursively(directoryPath) {
+    const entries = await listEntries(directoryPath);
     const filePaths = await Promise.all(
-      entries.map(entry => {
-        const entryPath = `${directoryPath}/${entry.name}`;
-        return entry.isDirectory() ? listFiles(entryPath) : entryPath;
-      }),
+      entries.map(({path, isDirectory}) =>
+        isDirectory ? listFilesRecursively(path) : path,
+      ),
     );
     return filePaths.flat();
   }
@@ -65,21 +79,29 @@ export function createFileStorage(fileSystem) {
     },
 
     /** Creates the parent directory, and resolves the absolute path for a library to write. */
-    prepareFile: filePath => prepareDestination(getAbsolutePath(filePath)),
+    prepareFile,
 
     /** Moves the file at the absolute `sourcePath` into the documents directory. */
     async importFile(sourcePath, filePath) {
-      await fileSystem.moveFile(
-        sourcePath,
-        await prepareDestination(getAbsolutePath(filePath)),
-      );
+      await fileSystem.moveFile(sourcePath, await prepareFile(filePath));
     },
 
     /** Deletes a file, or a directory recursively. A missing path is not an error. */
     deletePath: path => unlinkIfPresent(getAbsolutePath(path)),
 
-    /** Resolves the relative paths of all files below `directoryPath`. */
-    listFiles,
+    /** Resolves the relative paths of all files below `directoryPath`, except those created during the call. */
+    async listFiles(directoryPath) {
+      const createdFileCount = createdFilePaths.length;
+      const filePaths = await listFilesRecursively(directoryPath);
+      const newFilePaths = createdFilePaths.slice(createdFileCount);
+      return filePaths.filter(filePath => !newFilePaths.includes(filePath));
+    },
+
+    /** Resolves the relative paths of the direct subdirectories of `directoryPath`. */
+    async listDirectories(directoryPath) {
+      const entries = await listEntries(directoryPath);
+      return entries.filter(entry => entry.isDirectory).map(({path}) => path);
+    },
 
     /** Copies a file into the cache, the only directory that Android shares from. Resolves the absolute path. */
     async exportFile(filePath, fileName) {

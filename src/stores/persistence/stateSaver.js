@@ -1,0 +1,63 @@
+import {writeCloudTokens} from './cloudTokens';
+import {createRowWriter} from './rowWriter';
+
+/**
+ * Returns a function that runs `task` after the run in progress. Calls that arrive
+ * before that run starts share it. `task` must not reject.
+ */
+function createSerialTask(task) {
+  let lastRun = Promise.resolve();
+  let isQueued = false;
+  return () => {
+    if (!isQueued) {
+      isQueued = true;
+      lastRun = lastRun.then(() => {
+        isQueued = false;
+        return task();
+      });
+    }
+    return lastRun;
+  };
+}
+
+/**
+ * Stores the latest state, one write at a time. `loadResult` is the result of `loadState`.
+ * The tokens have their own queue, so a keychain fault never delays a take.
+ */
+export function createStateSaver({keyValueStorage, secureStorage}, loadResult) {
+  const writeRows = createRowWriter(keyValueStorage, loadResult);
+  let latestState = loadResult.state;
+  // Undefined is unknown: an iOS keychain entry can outlive an uninstall.
+  let storedTokens = latestState.settings.cloudTokens ?? undefined;
+
+  return {
+    setState(state) {
+      latestState = state;
+    },
+
+    /** Resolves the state that it stored, or null when the write failed. */
+    saveRows: createSerialTask(async () => {
+      const state = latestState;
+      try {
+        await writeRows(state);
+        return state;
+      } catch {
+        return null;
+      }
+    }),
+
+    saveTokens: createSerialTask(async () => {
+      const {cloudTokens} = latestState.settings;
+      if (cloudTokens === storedTokens) {
+        return;
+      }
+      try {
+        await writeCloudTokens(secureStorage, cloudTokens);
+        storedTokens = cloudTokens;
+      } catch {
+        // The next save retries. At worst, the user signs in again after a restart.
+        storedTokens = undefined;
+      }
+    }),
+  };
+}
