@@ -1,0 +1,57 @@
+"""Password hashes, token hashes and signed tokens."""
+
+import hashlib
+import secrets
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+import jwt
+from argon2 import PasswordHasher
+from argon2.exceptions import VerifyMismatchError
+from pydantic import SecretStr
+
+# The audience claim prevents the use of a download link as an access token, and the reverse.
+Audience = Literal["access", "download"]
+
+JWT_ALGORITHM = "HS256"
+
+_password_hasher = PasswordHasher()
+
+# Verified for an unknown account, so that the response time does not reveal which accounts exist.
+DUMMY_PASSWORD_HASH = _password_hasher.hash(secrets.token_urlsafe())
+
+
+def hash_password(password: str) -> str:
+    return _password_hasher.hash(password)
+
+
+def verify_password(password: str, password_hash: str) -> bool:
+    try:
+        return _password_hasher.verify(password_hash, password)
+    except VerifyMismatchError:
+        return False
+
+
+def hash_token(token: str) -> str:
+    """Hash a random token. Its 256 bits of entropy make a salt and a slow hash unnecessary."""
+    return hashlib.sha256(token.encode()).hexdigest()
+
+
+def sign_token(
+    subject_id: UUID, audience: Audience, expires_at: datetime, secret_key: SecretStr
+) -> str:
+    claims = {"sub": subject_id.hex, "aud": audience, "exp": expires_at}
+    return jwt.encode(claims, secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
+def verify_token(token: str, audience: Audience, secret_key: SecretStr) -> UUID:
+    """Return the subject id of `token`, or raise `jwt.InvalidTokenError`."""
+    claims = jwt.decode(
+        token,
+        secret_key.get_secret_value(),
+        algorithms=[JWT_ALGORITHM],
+        audience=audience,
+        options={"require": ["sub", "exp"]},
+    )
+    return UUID(claims["sub"])

@@ -1,0 +1,44 @@
+"""Application factory: `uvicorn --factory app.main:create_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from anyio import CapacityLimiter
+from fastapi import FastAPI
+
+from app.api.body_limit import BodyLimitMiddleware
+from app.api.deps import AppContext
+from app.api.error_responses import add_error_handlers, declare_errors
+from app.api.routes import auth, files, health
+from app.core.config import Settings
+from app.core.database import open_engine
+from app.core.errors import ErrorCode
+from app.core.limits import MAX_CONCURRENT_LOGINS
+from app.storage.staging import prepare_staging_directory
+
+
+@asynccontextmanager
+async def open_context(_app: FastAPI) -> AsyncIterator[dict[str, AppContext]]:
+    """Create the worker's resources at startup. Invalid settings abort the startup."""
+    settings = Settings()
+    prepare_staging_directory(settings.storage_directory)
+    with open_engine(settings.database_url) as engine:
+        yield {"context": AppContext(settings, engine, CapacityLimiter(MAX_CONCURRENT_LOGINS))}
+
+
+def create_app() -> FastAPI:
+    app = FastAPI(
+        title="Tailslate",
+        version="1.0.0",
+        lifespan=open_context,
+        responses=declare_errors(ErrorCode.INTERNAL_ERROR, ErrorCode.DATABASE_UNAVAILABLE),
+        generate_unique_id_function=lambda route: route.name,
+        # The schema is published as server/openapi.json.
+        openapi_url=None,
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    add_error_handlers(app)
+    app.include_router(files.router)
+    app.include_router(auth.router)
+    app.include_router(health.router)
+    return app

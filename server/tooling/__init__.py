@@ -1,0 +1,1 @@
+"""Development helpers shared by the tests, the benchmark and the dev server."""
