@@ -2,6 +2,7 @@ import {combineReducers, configureStore} from '@reduxjs/toolkit';
 import {persistReducer} from 'redux-persist';
 import {createPersistence} from './persistence';
 import {persistedReducers, transientReducers} from './reducers';
+import {withOutdatedFlag} from './slices/reports/outdatedFlag';
 
 /** Creates the store and starts loading it. Only one store at a time may use the same storage. */
 export function createAppStore(services) {
@@ -9,7 +10,9 @@ export function createAppStore(services) {
   const store = configureStore({
     reducer: persistReducer(
       persistence.config,
-      combineReducers({...persistedReducers, ...transientReducers}),
+      withOutdatedFlag(
+        combineReducers({...persistedReducers, ...transientReducers}),
+      ),
     ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

@@ -12,10 +12,11 @@ const getParentDirectory = path => path.slice(0, path.lastIndexOf('/'));
  */
 export function createFakeFileSystem({
   platform = 'ios',
+  documentDirectory = '/documents',
   files = new Map(),
   onChange = () => {},
 } = {}) {
-  const directories = new Set(['/documents', '/caches', '/tmp']);
+  const directories = new Set([documentDirectory, '/caches', '/tmp']);
 
   const listDescendants = directory =>
     [...files.keys(), ...directories].filter(path =>
@@ -47,7 +48,7 @@ export function createFakeFileSystem({
   }
 
   const fileSystem = {
-    DocumentDirectoryPath: '/documents',
+    DocumentDirectoryPath: documentDirectory,
     CachesDirectoryPath: '/caches',
     TemporaryDirectoryPath: '/tmp',
 

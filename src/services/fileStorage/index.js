@@ -26,8 +26,10 @@ export function createFileStorage(fileSystem) {
     return absolutePath;
   }
 
+  const exportDirectory = `${fileSystem.CachesDirectoryPath}/exports`;
+
   const prepareExport = fileName =>
-    prepareDestination(`${fileSystem.CachesDirectoryPath}/exports/${fileName}`);
+    prepareDestination(`${exportDirectory}/${fileName}`);
 
   const createdFilePaths = [];
 
@@ -116,5 +118,7 @@ export function createFileStorage(fileSystem) {
       await fileSystem.writeFile(exportPath, text, 'utf8');
       return exportPath;
     },
+
+    deleteExports: () => unlinkIfPresent(exportDirectory),
   };
 }

@@ -3,6 +3,14 @@ import {createRowKeys, FORMAT_VERSION, INDEX_KEY} from './format';
 
 const rowKeys = createRowKeys(FORMAT_VERSION);
 
+/** The slices in which each value is one row. */
+const KEY_GETTERS_BY_SLICE = {
+  abbreviations: rowKeys.abbreviations,
+  cast: rowKeys.cast,
+  documents: rowKeys.document,
+  reports: rowKeys.report,
+};
+
 function haveSameIds(takes = [], otherTakes = []) {
   return (
     takes.length === otherTakes.length &&
@@ -29,11 +37,7 @@ function createDayRow(state, dayId, damagedTakes) {
   const takeIds = state.takes[dayId].map(take => take.id);
   // A damaged take is not in the state. This reference keeps its row in storage.
   damagedTakes.forEach(({takeId, index}) => takeIds.splice(index, 0, takeId));
-  return {
-    day: state.days[dayId],
-    report: state.reports[dayId] ?? null,
-    takeIds,
-  };
+  return {day: state.days[dayId], takeIds};
 }
 
 /**
@@ -46,7 +50,7 @@ export function getChangedRows(previous, next, damagedTakes) {
     new Set(
       sliceNames.flatMap(name => getChangedKeys(previous[name], next[name])),
     );
-  const changedDayIds = getChangedIds('days', 'reports');
+  const changedDayIds = getChangedIds('days');
   const changedProjectIds = getChangedIds('projects', 'trackTemplates');
 
   for (const dayId of getChangedIds('takes')) {
@@ -75,14 +79,10 @@ export function getChangedRows(previous, next, damagedTakes) {
     }
   }
 
-  for (const documentId of getChangedIds('documents')) {
-    rows.set(rowKeys.document(documentId), next.documents[documentId]);
-  }
-  for (const projectId of getChangedIds('cast')) {
-    rows.set(rowKeys.cast(projectId), next.cast[projectId]);
-  }
-  for (const projectId of getChangedIds('abbreviations')) {
-    rows.set(rowKeys.abbreviations(projectId), next.abbreviations[projectId]);
+  for (const [sliceName, getKey] of Object.entries(KEY_GETTERS_BY_SLICE)) {
+    for (const id of getChangedIds(sliceName)) {
+      rows.set(getKey(id), next[sliceName][id]);
+    }
   }
 
   // A project row lists the ids of its days and documents.

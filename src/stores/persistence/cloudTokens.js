@@ -1,21 +1,20 @@
+import {watchTimeout} from './watchTimeout';
+
 const CLOUD_TOKENS_KEY = 'cloudTokens';
 const READ_TIMEOUT_MS = 3000;
 
 /** Resolves null when the entry is missing or invalid, or the read fails or times out. */
-export async function readCloudTokens(secureStorage) {
-  let timeoutId;
-  const timeout = new Promise(resolve => {
-    timeoutId = setTimeout(() => resolve(null), READ_TIMEOUT_MS);
+export function readCloudTokens(secureStorage) {
+  return new Promise(resolve => {
+    const resolveNull = () => resolve(null);
+    watchTimeout(
+      secureStorage.getItem(CLOUD_TOKENS_KEY),
+      READ_TIMEOUT_MS,
+      resolveNull,
+    )
+      .then(JSON.parse)
+      .then(resolve, resolveNull);
   });
-  try {
-    return JSON.parse(
-      await Promise.race([secureStorage.getItem(CLOUD_TOKENS_KEY), timeout]),
-    );
-  } catch {
-    return null;
-  } finally {
-    clearTimeout(timeoutId);
-  }
 }
 
 /** Null `cloudTokens` remove the entry. */

@@ -5,6 +5,8 @@ const PROJECTS_DIRECTORY = 'projects';
 // Excludes "." and ".." segments, so a damaged record cannot name another directory.
 const PROJECT_PATH_PATTERN = /^projects(\/[^./][^/]*)+$/;
 
+const isProjectDirectory = path => path.split('/').length === 2;
+
 /** For each slice, returns the paths that one of its values references. */
 const PATH_GETTERS = {
   projects: project => [`${PROJECTS_DIRECTORY}/${project.id}`],
@@ -30,14 +32,29 @@ function getDereferencedPaths(previous, next) {
   });
 }
 
+function containsRetainedFile(state, directoryPath) {
+  return Object.values(state.retainedFiles)
+    .flat()
+    .some(filePath => filePath.startsWith(`${directoryPath}/`));
+}
+
 /** Deletes the files and project directories that lost their last reference. */
 export function createFileCleaner(fileStorage) {
   const candidatePaths = new Set();
+  let deletions;
 
   function addCandidates(paths) {
     paths
       .filter(path => PROJECT_PATH_PATTERN.test(path))
       .forEach(path => candidatePaths.add(path));
+  }
+
+  async function deletePath(path) {
+    // The cache holds copies of the reports that were shared.
+    if (isProjectDirectory(path)) {
+      await fileStorage.deleteExports();
+    }
+    await fileStorage.deletePath(path);
   }
 
   return {
@@ -55,23 +72,22 @@ export function createFileCleaner(fileStorage) {
       }
     },
 
-    /** `state` must be completely stored. The next start repeats a deletion that fails. */
+    /**
+     * `state` must be completely stored. Resolves when every deletion so far has ended.
+     * The next start repeats a deletion that fails.
+     */
     async deleteUnreferencedPaths(state) {
-      const retainedPaths = Object.values(state.retainedFiles).flat();
-      const containsRetainedFile = path =>
-        retainedPaths.some(filePath => filePath.startsWith(`${path}/`));
       const paths = [...candidatePaths].filter(
-        path => !containsRetainedFile(path),
+        path => !containsRetainedFile(state, path),
       );
-      if (paths.length === 0) {
-        return;
+      if (paths.length > 0) {
+        paths.forEach(path => candidatePaths.delete(path));
+        deletions = Promise.allSettled([
+          deletions,
+          ...getDifference(paths, getReferencedPaths(state)).map(deletePath),
+        ]);
       }
-      paths.forEach(path => candidatePaths.delete(path));
-      await Promise.allSettled(
-        getDifference(paths, getReferencedPaths(state)).map(path =>
-          fileStorage.deletePath(path),
-        ),
-      );
+      await deletions;
     },
   };
 }

@@ -8,18 +8,6 @@ export const FORMAT_VERSION = MIGRATIONS.length + 1;
 /** The only key without a version prefix. Its row is `{version, projectIds}`. */
 export const INDEX_KEY = 'index';
 
-/** In write order: a row follows the rows that it references. */
-export const ROW_KINDS = [
-  'cast',
-  'abbreviations',
-  'take',
-  'document',
-  'day',
-  'project',
-  'settings',
-  INDEX_KEY,
-];
-
 // SQLite on Android 7 to 11 binds at most 999 variables, one for each key.
 const MAX_KEYS_PER_CALL = 500;
 
@@ -33,6 +21,7 @@ export function createRowKeys(version) {
     abbreviations: projectId => `${prefix}/abbreviations/${projectId}`,
     document: documentId => `${prefix}/document/${documentId}`,
     day: dayId => `${prefix}/day/${dayId}`,
+    report: dayId => `${prefix}/report/${dayId}`,
     take: (dayId, takeId) => `${prefix}/take/${dayId}/${takeId}`,
   };
 }

@@ -5,10 +5,12 @@ import {
   setLoadFailure,
   setSaveFailed,
 } from '../slices/storageStatus';
+import {selectIsSaveFailed} from '../slices/storageStatus/selectors';
 import {createFileCleaner} from './fileCleaner';
 import {LOAD_FAILURE} from './LoadError';
 import {loadState} from './loadState';
 import {createStateSaver} from './stateSaver';
+import {watchTimeout} from './watchTimeout';
 
 const LOAD_TIMEOUT_MS = 30_000;
 const PERSISTED_SLICE_NAMES = Object.keys(persistedReducers);
@@ -33,31 +35,30 @@ export function createPersistence(services) {
   });
 
   async function load() {
+    const reportFailure = (reason, detail) =>
+      store.dispatch(setLoadFailure({reason, detail}));
     store.dispatch(setLoadFailure(null));
-    const timeoutId = setTimeout(
-      () => store.dispatch(setLoadFailure({reason: LOAD_FAILURE.timeout})),
-      LOAD_TIMEOUT_MS,
-    );
     try {
-      resolveLoad(await loadState(services));
-    } catch (error) {
-      store.dispatch(
-        setLoadFailure({
-          reason: error.failure ?? LOAD_FAILURE.readFailed,
-          detail: error.message,
-        }),
+      resolveLoad(
+        await watchTimeout(loadState(services), LOAD_TIMEOUT_MS, () =>
+          reportFailure(LOAD_FAILURE.timeout),
+        ),
       );
-    } finally {
-      clearTimeout(timeoutId);
+    } catch (error) {
+      reportFailure(error.failure ?? LOAD_FAILURE.readFailed, error.message);
+    }
+  }
+
+  function updateSaveStatus(isSaveFailed) {
+    if (isSaveFailed !== selectIsSaveFailed(store.getState())) {
+      store.dispatch(setSaveFailed(isSaveFailed));
     }
   }
 
   async function saveRowsAndDeleteFiles() {
     const storedState = await saver.saveRows();
-    const isSaveFailed = storedState === null;
-    if (isSaveFailed !== store.getState().storageStatus.isSaveFailed) {
-      store.dispatch(setSaveFailed(isSaveFailed));
-    }
+    await fileListing;
+    // After a newer edit, the save of that edit deletes the files.
     const state = store.getState();
     if (storedState && haveSamePersistedSlices(storedState, state)) {
       await fileCleaner.deleteUnreferencedPaths(state);
@@ -94,7 +95,7 @@ export function createPersistence(services) {
   const storage = {
     async getItem() {
       const loadResult = await successfulLoad;
-      saver = createStateSaver(services, loadResult);
+      saver = createStateSaver(services, loadResult, updateSaveStatus);
       store.dispatch(setDamagedTakes(loadResult.damagedTakes));
       // After a partial load, an unreferenced file can be the memo of a damaged take.
       if (loadResult.damagedTakes.length === 0) {
@@ -126,7 +127,6 @@ export function createPersistence(services) {
       persistor = persistStore(store, null, () => {
         flushAfterEachChange();
         flush();
-        fileListing?.then(flush);
       });
       load();
       return persistor;

@@ -13,6 +13,7 @@ import {
   isProjectRow,
   isRecord,
   isRecordList,
+  isReportRow,
   isSettingsRow,
   isTakeRow,
 } from './rowValidation';
@@ -41,7 +42,7 @@ function createReader(keyValueStorage) {
     const rows = [];
     for (const batch of splitIntoBatches(keys)) {
       const jsonByKey = await keyValueStorage.getMany(batch);
-      rows.push(...batch.map(key => parseRow(jsonByKey[key])));
+      rows.push(...batch.map(key => parseRow(jsonByKey[key] ?? null)));
       readKeys.push(...batch);
     }
     return rows;
@@ -82,7 +83,7 @@ async function readTakes(reader, rowKeys, dayRows) {
     const dayTakes = [];
     takeIds.forEach((takeId, index) => {
       const row = rows[rowIndex++];
-      if (isTakeRow(row) && row.id === takeId && row.dayId === day.id) {
+      if (isTakeRow(row, day.id, takeId)) {
         dayTakes.push(row);
       } else {
         damagedTakes.push({dayId: day.id, takeId, index});
@@ -115,10 +116,9 @@ async function readSlices(reader, {version, projectIds}) {
     projectRows.flatMap(row => row.documentIds).map(rowKeys.document),
     isRecord,
   );
-  const dayRows = await readValidRows(
-    projectRows.flatMap(row => row.dayIds).map(rowKeys.day),
-    isDayRow,
-  );
+  const dayIds = projectRows.flatMap(row => row.dayIds);
+  const dayRows = await readValidRows(dayIds.map(rowKeys.day), isDayRow);
+  const reports = await readValidRows(dayIds.map(rowKeys.report), isReportRow);
   const {takes, damagedTakes} = await readTakes(reader, rowKeys, dayRows);
 
   const state = {
@@ -135,12 +135,12 @@ async function readSlices(reader, {version, projectIds}) {
   for (const document of documents) {
     state.documents[document.id] = document;
   }
-  for (const {day, report} of dayRows) {
-    state.days[day.id] = day;
-    if (report) {
-      state.reports[day.id] = report;
+  dayIds.forEach((dayId, index) => {
+    state.days[dayId] = dayRows[index].day;
+    if (reports[index]) {
+      state.reports[dayId] = reports[index];
     }
-  }
+  });
   return {state, damagedTakes};
 }
 

@@ -1,8 +1,6 @@
-// Each function receives a parsed row, or undefined for a missing row or invalid JSON.
+// Each function receives a parsed row: null if it is missing, undefined if its JSON is invalid.
 
 const isString = value => typeof value === 'string';
-
-const isObject = value => typeof value === 'object' && value !== null;
 
 const isListOf = (value, isElement) =>
   Array.isArray(value) && value.every(isElement);
@@ -27,9 +25,18 @@ export const isProjectRow = row =>
 export const isDayRow = row =>
   isRecord(row?.day) && isListOf(row.takeIds, isString);
 
-export const isTakeRow = row =>
-  isRecord(row) &&
-  [row.scene, row.slate, row.startTc, row.fileName, row.note].every(isString) &&
-  Number.isInteger(row.take) &&
-  isListOf(row.tracks, isObject) &&
-  isListOf(row.memos, isObject);
+/** A day without a report has no report row. */
+export const isReportRow = row => row === null || isRecord(row);
+
+// Checks that fields exist, not their values: a stricter check could hide a take that the app itself stored.
+export const isTakeRow = (row, dayId, takeId) =>
+  row?.id === takeId &&
+  row.dayId === dayId &&
+  'scene' in row &&
+  'slate' in row &&
+  'take' in row &&
+  'startTc' in row &&
+  'fileName' in row &&
+  'note' in row &&
+  Array.isArray(row.tracks) &&
+  Array.isArray(row.memos);

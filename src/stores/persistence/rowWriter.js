@@ -1,44 +1,80 @@
 import {getChangedRows} from './changedRows';
-import {getRowKind, ROW_KINDS, splitIntoBatches} from './format';
+import {getRowKind, splitIntoBatches} from './format';
 
-function sortByWriteOrder(keys) {
-  return ROW_KINDS.flatMap(kind =>
-    keys.filter(key => getRowKind(key) === kind),
-  );
+// A write of several batches can be interrupted, so each row follows the rows that it
+// references, and a report is flagged before any edit that outdates it is stored.
+const WRITE_ORDER = [
+  'outdatedReport',
+  'cast',
+  'abbreviations',
+  'take',
+  'document',
+  'day',
+  'report',
+  'project',
+  'settings',
+  'index',
+];
+
+function getKeysInWriteOrder(rows) {
+  const keysByKind = new Map(WRITE_ORDER.map(kind => [kind, []]));
+  rows.forEach((row, key) => {
+    const kind = getRowKind(key);
+    const isOutdatedReport = kind === 'report' && row.isOutdated;
+    keysByKind.get(isOutdatedReport ? 'outdatedReport' : kind).push(key);
+  });
+  return [...keysByKind.values()].flat();
 }
 
 /**
  * Returns `writeRows(state)`, which stores the difference from the previous call,
  * or from `storedState` at first. Calls must not overlap.
- * After a rejection, the next call also writes every row of the rejected one.
+ * After a rejection, the next call also writes the rows that the rejected one did not.
  */
 export function createRowWriter(
   keyValueStorage,
   {storedState, damagedTakes, unreferencedKeys},
 ) {
-  const unsavedRows = new Map(unreferencedKeys.map(key => [key, undefined]));
+  const rowsToSet = new Map();
+  const keysToRemove = new Set(unreferencedKeys);
   let previousState = storedState;
 
-  const serializeRows = keys =>
-    Object.fromEntries(
-      keys.map(key => [key, JSON.stringify(unsavedRows.get(key))]),
-    );
+  function queueRow(row, key) {
+    if (row === undefined) {
+      rowsToSet.delete(key);
+      keysToRemove.add(key);
+    } else {
+      rowsToSet.set(key, row);
+      keysToRemove.delete(key);
+    }
+  }
+
+  async function setRows() {
+    for (const keys of splitIntoBatches(getKeysInWriteOrder(rowsToSet))) {
+      await keyValueStorage.setMany(
+        Object.fromEntries(
+          keys.map(key => [key, JSON.stringify(rowsToSet.get(key))]),
+        ),
+      );
+      keys.forEach(key => rowsToSet.delete(key));
+    }
+  }
+
+  async function removeRows() {
+    for (const keys of splitIntoBatches([...keysToRemove])) {
+      await keyValueStorage.removeMany(keys);
+      keys.forEach(key => keysToRemove.delete(key));
+    }
+  }
 
   return async function writeRows(state) {
-    getChangedRows(previousState, state, damagedTakes).forEach((row, key) =>
-      unsavedRows.set(key, row),
-    );
+    getChangedRows(previousState, state, damagedTakes).forEach(queueRow);
     previousState = state;
-
-    const keys = [...unsavedRows.keys()];
-    const keysToSet = keys.filter(key => unsavedRows.get(key) !== undefined);
-    const keysToRemove = keys.filter(key => unsavedRows.get(key) === undefined);
-    for (const batch of splitIntoBatches(sortByWriteOrder(keysToSet))) {
-      await keyValueStorage.setMany(serializeRows(batch));
+    await setRows();
+    try {
+      await removeRows();
+    } catch {
+      // The state is stored, so its deleted files can free a full disk. The next call retries.
     }
-    for (const batch of splitIntoBatches(keysToRemove)) {
-      await keyValueStorage.removeMany(batch);
-    }
-    unsavedRows.clear();
   };
 }

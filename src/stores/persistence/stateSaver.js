@@ -1,5 +1,8 @@
 import {writeCloudTokens} from './cloudTokens';
 import {createRowWriter} from './rowWriter';
+import {watchTimeout} from './watchTimeout';
+
+const WRITE_TIMEOUT_MS = 15_000;
 
 /**
  * Returns a function that runs `task` after the run in progress. Calls that arrive
@@ -24,7 +27,11 @@ function createSerialTask(task) {
  * Stores the latest state, one write at a time. `loadResult` is the result of `loadState`.
  * The tokens have their own queue, so a keychain fault never delays a take.
  */
-export function createStateSaver({keyValueStorage, secureStorage}, loadResult) {
+export function createStateSaver(
+  {keyValueStorage, secureStorage},
+  loadResult,
+  setSaveFailed,
+) {
   const writeRows = createRowWriter(keyValueStorage, loadResult);
   let latestState = loadResult.state;
   // Undefined is unknown: an iOS keychain entry can outlive an uninstall.
@@ -39,9 +46,14 @@ export function createStateSaver({keyValueStorage, secureStorage}, loadResult) {
     saveRows: createSerialTask(async () => {
       const state = latestState;
       try {
-        await writeRows(state);
+        // A write that timed out is still awaited: AsyncStorage does not order overlapping calls.
+        await watchTimeout(writeRows(state), WRITE_TIMEOUT_MS, () =>
+          setSaveFailed(true),
+        );
+        setSaveFailed(false);
         return state;
       } catch {
+        setSaveFailed(true);
         return null;
       }
     }),

@@ -1,0 +1,1 @@
+export const selectIsSaveFailed = state => state.storageStatus.isSaveFailed;
