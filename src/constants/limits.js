@@ -1,3 +1,5 @@
+export const MAX_PROJECT_COUNT = 1000;
+export const MAX_DOCUMENTS_PER_PROJECT = 2000;
 export const MAX_TRACK_COUNT = 16;
 export const MAX_TAKES_PER_DAY = 2000;
 export const MAX_TAKE_NUMBER = 9999;

@@ -3,9 +3,11 @@ import cast from './slices/cast';
 import days from './slices/days';
 import documents from './slices/documents';
 import projects from './slices/projects';
+import reportGenerations from './slices/reportGenerations';
 import reports from './slices/reports';
 import retainedFiles from './slices/retainedFiles';
 import settings from './slices/settings';
+import storageStatus from './slices/storageStatus';
 import takes from './slices/takes';
 import trackTemplates from './slices/trackTemplates';
 
@@ -23,5 +25,7 @@ export const persistedReducers = {
 
 /** Reset at each start. */
 export const transientReducers = {
+  reportGenerations,
   retainedFiles,
+  storageStatus,
 };
