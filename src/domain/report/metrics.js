@@ -9,7 +9,7 @@ const POINTS_PER_PIXEL = 0.75;
 // WebKit's largest print scale. A page must fit the paper's height at it too.
 const WEBKIT_POINTS_PER_PIXEL = 0.8;
 
-export const PAGE_MARGIN = 32;
+export const PAGE_MARGIN = 30;
 
 /** Returns the landscape paper size in points, and the size of a page's content. */
 export function getPageGeometry(paperSize) {
@@ -38,7 +38,7 @@ export const FONTS = {
 export const TABLE_SCALES = [
   {fontSize: 11, secondaryFontSize: 9.2, lineHeight: 13, cellPadding: 5},
   {fontSize: 10, secondaryFontSize: 9, lineHeight: 12, cellPadding: 4},
-  {fontSize: 8.8, secondaryFontSize: 8.8, lineHeight: 11, cellPadding: 3},
+  {fontSize: 8.8, secondaryFontSize: 8.8, lineHeight: 11, cellPadding: 2},
 ];
 
 export const RULE_WIDTH = 1;

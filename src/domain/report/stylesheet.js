@@ -64,7 +64,7 @@ ${FONT_RULES}
 .day p { text-align: right; color: inherit; }
 .fields, .day-note, .summary { display: flex; }
 .field { margin-right: ${COLUMN_GAP}px; }
-.day-note .label { width: ${DAY_NOTE_LABEL_WIDTH}px; margin-top: 2px; }
+.day-note .label { width: ${DAY_NOTE_LABEL_WIDTH}px; margin-top: 1px; }
 .day-note .body { width: ${contentWidth - DAY_NOTE_LABEL_WIDTH}px; }
 .summary { padding-top: ${SUMMARY_MARGIN}px; }
 
