@@ -1,1 +1,3 @@
 export const selectIsSaveFailed = state => state.storageStatus.isSaveFailed;
+
+export const selectLoadFailure = state => state.storageStatus.loadFailure;
