@@ -26,6 +26,8 @@ const COLORS = {
 
 const RULE = `${RULE_WIDTH}px solid ${COLORS.rule}`;
 const CHANGE_BAR_WIDTH = 2;
+// The cells after file, scene, slate, take, start timecode and length.
+const TRACK_CELLS = 'td:nth-child(n + 7)';
 
 const FONT_RULES = Object.entries(FONTS)
   .map(
@@ -79,7 +81,8 @@ th {
   white-space: nowrap;
 }
 td { border-bottom: ${RULE}; }
-td:nth-child(n + 7) { border-left: ${RULE}; }
+${TRACK_CELLS} { border-left: ${RULE}; }
+.wrapped-tracks ${TRACK_CELLS} { padding-top: 2px; vertical-align: top; }
 td p, small { font-size: ${scale.secondaryFontSize}px; font-weight: 400; color: ${COLORS.secondary}; }
 small { line-height: 1; }
 .above-note td { border-bottom: 0; }

@@ -60,9 +60,9 @@ function renderNumberCells(row) {
   );
 }
 
-function renderRow(row, className, height, cellsHtml) {
+function renderRow(row, layoutClassNames, height, cellsHtml) {
   const classNames = [
-    className,
+    ...layoutClassNames,
     row.circled && 'circled',
     row.falseStart && 'false-start',
   ];
@@ -104,8 +104,9 @@ function createTakeBlock(row, layout, getTrackCell) {
     1,
     ...[...textCells, ...trackCells, noteCell].map(countLines),
   );
-  const cellPadding =
+  const takeRowPadding =
     ROW_PADDING + Math.max(RING_SIZE - cellLineCount * lineHeight, 0);
+  const hasWrappedTracks = trackCells.some(cell => countLines(cell) > 2);
 
   function renderTakeRow(range) {
     const lineCount = Math.min(range.end, cellLineCount) - range.start;
@@ -119,11 +120,15 @@ function createTakeBlock(row, layout, getTrackCell) {
       ),
       noteColumn ? renderCell(noteCell, range) : '',
     ];
-    const className = range.end > cellLineCount ? 'take above-note' : 'take';
+    const classNames = [
+      'take',
+      range.end > cellLineCount && 'above-note',
+      hasWrappedTracks && 'wrapped-tracks',
+    ];
     return renderRow(
       row,
-      className,
-      lineCount * lineHeight + cellPadding,
+      classNames,
+      lineCount * lineHeight + takeRowPadding,
       cells.join(''),
     );
   }
@@ -135,7 +140,7 @@ function createTakeBlock(row, layout, getTrackCell) {
     const columnCount = listColumns(layout).length - NOTE_LABEL_COLUMN_COUNT;
     return renderRow(
       row,
-      'note',
+      ['note'],
       lines.length * lineHeight + NOTE_ROW_PADDING,
       `<td colspan="${NOTE_LABEL_COLUMN_COUNT}">${label}</td><td colspan="${columnCount}">${renderLines(lines)}</td>`,
     );
@@ -145,7 +150,7 @@ function createTakeBlock(row, layout, getTrackCell) {
     section: 'table',
     lineCount: cellLineCount + noteLines.length,
     lineHeight,
-    padding: cellPadding + (noteLines.length > 0 ? NOTE_ROW_PADDING : 0),
+    padding: takeRowPadding + (noteLines.length > 0 ? NOTE_ROW_PADDING : 0),
     render: range =>
       (range.start < cellLineCount ? renderTakeRow(range) : '') +
       (range.end > cellLineCount ? renderNoteRow(range) : ''),
