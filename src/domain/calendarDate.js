@@ -1,4 +1,5 @@
-import {format, parseISO} from 'date-fns';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
 
 // A calendar date is stored as `YYYY-MM-DD`, so it is independent of the time zone.
 

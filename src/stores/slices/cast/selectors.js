@@ -5,11 +5,6 @@ import {EMPTY_LIST} from '../../emptyList';
 export const selectAllCast = (state, projectId) =>
   state.cast[projectId] ?? EMPTY_LIST;
 
-/** The members that pickers offer. */
-export const selectAvailableCast = createSelector([selectAllCast], cast =>
-  cast.filter(castMember => !castMember.isRemoved),
-);
-
 /** `{[castMemberId]: CastMember}`, removed members included. */
 export const selectCastById = createSelector([selectAllCast], cast =>
   Object.fromEntries(cast.map(castMember => [castMember.id, castMember])),

@@ -3,7 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 export const selectProjectById = (state, projectId) =>
   state.projects[projectId];
 
-/** The open project, or undefined on the Projects list. */
+/** The project that was opened last. Defined on every screen inside a project. */
 export const selectActiveProject = state =>
   state.projects[state.settings.activeProjectId];
 

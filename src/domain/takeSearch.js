@@ -1,0 +1,59 @@
+const ASCII_PATTERN = /^[\s -~]*$/;
+
+/** Lower case without accents, so that `ines` finds `Inés`. */
+export function normalizeSearchText(text) {
+  const lowerCaseText = text.toLowerCase();
+  return ASCII_PATTERN.test(text)
+    ? lowerCaseText
+    : lowerCaseText.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+}
+
+/** Returns the members of `cast` whose character or name contains `query`. */
+export function searchCast(cast, query) {
+  const term = normalizeSearchText(query.trim());
+  return cast.filter(({character, name}) =>
+    normalizeSearchText(`${character} ${name}`).includes(term),
+  );
+}
+
+// Takes are immutable, so the text of each is built once.
+const searchTextCache = new WeakMap();
+
+function getSearchText(take) {
+  let searchText = searchTextCache.get(take);
+  if (searchText === undefined) {
+    const {scene, slate, fileName, note, tracks} = take;
+    const trackNames = tracks
+      .map(track => (track.armed ? track.name : ''))
+      .join(' ');
+    searchText = normalizeSearchText(
+      `${scene}${slate} ${scene}/${slate}/${take.take} ${fileName} ${note} ${trackNames}`,
+    );
+    searchTextCache.set(take, searchText);
+  }
+  return searchText;
+}
+
+function createTermMatcher(term, cast) {
+  const castMemberIds = new Set(searchCast(cast, term).map(({id}) => id));
+  const hasCastMember = track =>
+    track.armed && castMemberIds.has(track.castMemberId);
+  return take =>
+    getSearchText(take).includes(term) ||
+    (castMemberIds.size > 0 && take.tracks.some(hasCastMember));
+}
+
+/** Returns the takes that pass the filters and match every word of `query`. Only armed tracks count. */
+export function searchTakes(
+  takes,
+  cast,
+  {query, isCircledOnly = false, isWildOnly = false},
+) {
+  const terms = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  return terms.reduce(
+    (matches, term) => matches.filter(createTermMatcher(term, cast)),
+    takes.filter(
+      take => (take.circled || !isCircledOnly) && (take.wild || !isWildOnly),
+    ),
+  );
+}
