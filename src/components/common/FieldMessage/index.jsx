@@ -1,0 +1,29 @@
+import {formatNumber} from '../../../domain/formats';
+import Text from '../Text';
+
+/** The line under a field: its error, else the length limit once reached, else its hint. */
+export default function FieldMessage({
+  error,
+  hint,
+  value = '',
+  maxLength,
+  style,
+}) {
+  const isAtLimit = value.length >= maxLength;
+  if (error || isAtLimit) {
+    return (
+      <Text
+        role="alert"
+        variant="caption"
+        color={error ? 'error' : 'warning'}
+        style={style}>
+        {error || `That’s the limit: ${formatNumber(maxLength)} characters.`}
+      </Text>
+    );
+  }
+  return hint ? (
+    <Text variant="caption" color="textSecondary" style={style}>
+      {hint}
+    </Text>
+  ) : null;
+}

@@ -1,0 +1,6 @@
+import {useContext} from 'react';
+import {ServicesContext} from '../context/ServicesContext';
+
+export default function useServices() {
+  return useContext(ServicesContext);
+}
