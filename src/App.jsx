@@ -1,0 +1,36 @@
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {PersistGate} from 'redux-persist/integration/react';
+import ErrorBoundary from './components/common/ErrorBoundary';
+import ToastHost from './components/common/ToastHost';
+import {ServicesContext} from './context/ServicesContext';
+import AppNavigator from './navigator/AppNavigator';
+import getAppStore from './stores/getAppStore';
+import {updateSettings} from './stores/slices/settings';
+
+export default function App({services}) {
+  const {store, persistor} = getAppStore(services);
+  // Restart opens the Projects list, in case the error repeats inside the project.
+  const closeProject = () =>
+    store.dispatch(updateSettings({activeProjectId: null}));
+
+  return (
+    <ErrorBoundary onRestart={closeProject}>
+      <ServicesContext value={services}>
+        <Provider store={store}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider>
+              <StatusBar barStyle="light-content" />
+              <PersistGate persistor={persistor}>
+                <AppNavigator />
+                <ToastHost />
+              </PersistGate>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </Provider>
+      </ServicesContext>
+    </ErrorBoundary>
+  );
+}

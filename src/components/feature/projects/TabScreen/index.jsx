@@ -1,0 +1,21 @@
+import {View} from 'react-native';
+import useLayout from '../../../../hooks/useLayout';
+import Screen from '../../../common/Screen';
+import ProjectHeader from '../ProjectHeader';
+import styles from './style';
+
+/** The frame of every tab: the project header with the day picker, and an optional panel beside it. */
+export default function TabScreen({sidePanel, children}) {
+  const {hasTabRail} = useLayout();
+  return (
+    <Screen edges={['top', 'right', hasTabRail ? 'bottom' : 'left']}>
+      <View style={styles.columns}>
+        <View style={styles.main}>
+          <ProjectHeader />
+          {children}
+        </View>
+        {sidePanel && <View style={styles.sidePanel}>{sidePanel}</View>}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
+import {
+  formatCount,
+  formatNumber,
+  joinDetails,
+} from '../../../../domain/formats';
+import useLayout from '../../../../hooks/useLayout';
+import ROUTES from '../../../../navigator/config/routeNames';
+import Button from '../../../common/Button';
+import IconButton from '../../../common/IconButton';
+import Text from '../../../common/Text';
+import styles from './style';
+
+export default function DaySummaryBar({
+  dayId,
+  takeCount,
+  circledCount,
+  onOpenSearch,
+}) {
+  const navigation = useNavigation();
+  const {isNarrow} = useLayout();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.summary}>
+        <Text variant="smallStrong">
+          {joinDetails(
+            formatCount(takeCount, 'take'),
+            circledCount > 0 && `${formatNumber(circledCount)}\u00a0circled`,
+          )}
+        </Text>
+      </View>
+      <IconButton icon="magnify" label="Search takes" onPress={onOpenSearch} />
+      <Button
+        label="Generate PDF"
+        icon={isNarrow ? undefined : 'file-pdf-box'}
+        variant="accent"
+        isCompact
+        onPress={() => navigation.navigate(ROUTES.ReportPreview, {dayId})}
+      />
+    </View>
+  );
+}

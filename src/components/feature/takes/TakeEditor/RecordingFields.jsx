@@ -1,0 +1,42 @@
+import {formatDuration} from '../../../../domain/formats';
+import {getDurationSeconds} from '../../../../domain/timecode';
+import Columns from '../../../common/Columns';
+import TextField from '../../../common/TextField';
+import TimecodeField from '../../../common/TimecodeField';
+
+/** Start and end timecode, and the file name. */
+export default function RecordingFields({take, frameRate, onSave}) {
+  const durationSeconds = getDurationSeconds(
+    take.startTc,
+    take.endTc,
+    frameRate,
+  );
+  return (
+    <>
+      <Columns>
+        <TimecodeField
+          label="Start TC"
+          value={take.startTc}
+          frameRate={frameRate}
+          onSave={startTc => onSave({startTc})}
+        />
+        <TimecodeField
+          label="End TC"
+          labelDetail={
+            durationSeconds !== null && formatDuration(durationSeconds)
+          }
+          value={take.endTc ?? ''}
+          frameRate={frameRate}
+          onSave={endTc => onSave({endTc: endTc || null})}
+        />
+      </Columns>
+      <TextField
+        label="File name"
+        variant="mono"
+        autoCapitalize="characters"
+        value={take.fileName}
+        onChangeText={fileName => onSave({fileName})}
+      />
+    </>
+  );
+}

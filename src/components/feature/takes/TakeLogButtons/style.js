@@ -1,0 +1,9 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../constants/theme';
+
+export default StyleSheet.create({
+  row: {flexDirection: 'row', gap: spacing.sm},
+  column: {width: 136, justifyContent: 'flex-end', gap: 10},
+  secondaryButton: {flex: 2, maxWidth: 150, paddingHorizontal: spacing.xs},
+  primaryButton: {flex: 3, marginLeft: 2, paddingHorizontal: spacing.sm},
+});

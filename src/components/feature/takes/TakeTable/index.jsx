@@ -1,0 +1,95 @@
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {MAX_FONT_SCALE} from '../../../../constants/theme';
+import TakeRow from '../TakeRow';
+import styles from './style';
+import TableHead from './TableHead';
+
+const ROW_HEIGHT = 56;
+const WIDE_MIN_WIDTH = 600;
+const DISABLED = {disabled: true};
+
+const getTakeId = take => take.id;
+
+/**
+ * The virtualized table. With `followsNewest` it starts at its last row, and
+ * scrolls to each take that is added. `emptyState` is shown when there are no takes.
+ */
+export default function TakeTable({
+  takes,
+  frameRate,
+  duplicateTakeIds,
+  selectedTakeId,
+  showsDay,
+  followsNewest,
+  emptyState,
+  onOpenTake,
+}) {
+  const listRef = useRef(null);
+  const [tableWidth, setTableWidth] = useState(0);
+  const fontScale = Math.min(
+    Math.max(1, useWindowDimensions().fontScale),
+    MAX_FONT_SCALE,
+  );
+  const rowHeight = Math.round(ROW_HEIGHT * fontScale);
+  const isWide = tableWidth >= WIDE_MIN_WIDTH * fontScale;
+
+  const [initialScrollIndex] = useState(
+    followsNewest && takes.length > 0 ? takes.length - 1 : undefined,
+  );
+  const previousTakeCount = useRef(takes.length);
+  useEffect(() => {
+    if (followsNewest && takes.length > previousTakeCount.current) {
+      listRef.current.scrollToEnd({animated: true});
+    }
+    previousTakeCount.current = takes.length;
+  }, [followsNewest, takes.length]);
+
+  const renderTake = useCallback(
+    ({item: take}) => (
+      <TakeRow
+        take={take}
+        frameRate={frameRate}
+        height={rowHeight}
+        isWide={isWide}
+        isDuplicate={duplicateTakeIds.has(take.id)}
+        isSelected={take.id === selectedTakeId}
+        showsDay={showsDay}
+        onOpen={onOpenTake}
+      />
+    ),
+    [
+      frameRate,
+      rowHeight,
+      isWide,
+      duplicateTakeIds,
+      selectedTakeId,
+      showsDay,
+      onOpenTake,
+    ],
+  );
+
+  return (
+    <View
+      onLayout={event => setTableWidth(event.nativeEvent.layout.width)}
+      style={styles.table}>
+      <TableHead isWide={isWide} />
+      {takes.length === 0 ? (
+        emptyState
+      ) : (
+        <View style={[styles.body, {maxHeight: takes.length * rowHeight + 1}]}>
+          <FlashList
+            ref={listRef}
+            data={takes}
+            keyExtractor={getTakeId}
+            renderItem={renderTake}
+            initialScrollIndex={initialScrollIndex}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={DISABLED}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import {useEffect, useEffectEvent} from 'react';
+import {useSelector} from 'react-redux';
+import TabBar from '../components/common/TabBar';
+import {selectSettings} from '../stores/slices/settings/selectors';
+
+/** Connects the tab bar to the navigator and to the user's menu bar setting. */
+export default function MenuTabBar({state: navigationState, navigation}) {
+  const menuTabs = useSelector(state => selectSettings(state).menuTabs);
+  const activeTabName = navigationState.routeNames[navigationState.index];
+
+  const leaveHiddenTab = useEffectEvent(() => {
+    if (!menuTabs.includes(activeTabName)) {
+      navigation.jumpTo('Report');
+    }
+  });
+  useEffect(() => {
+    leaveHiddenTab();
+  }, [menuTabs]);
+
+  return (
+    <TabBar
+      tabNames={menuTabs.filter(name =>
+        navigationState.routeNames.includes(name),
+      )}
+      activeTabName={activeTabName}
+      onSelect={navigation.jumpTo}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import AbbreviationsScreen from '../../screens/Abbreviations/Abbreviations.screen';
+import CastScreen from '../../screens/Cast/Cast.screen';
+import DaysScreen from '../../screens/Days/Days.screen';
+import ProjectFieldsScreen from '../../screens/ProjectFields/ProjectFields.screen';
+import ProjectsScreen from '../../screens/Projects/Projects.screen';
+import ProjectSettingsScreen from '../../screens/ProjectSettings/ProjectSettings.screen';
+import ReportScreen from '../../screens/Report/Report.screen';
+import ReportDetailsScreen from '../../screens/ReportDetails/ReportDetails.screen';
+import SettingsScreen from '../../screens/Settings/Settings.screen';
+import TakeEditorScreen from '../../screens/TakeEditor/TakeEditor.screen';
+import TrackTemplateScreen from '../../screens/TrackTemplate/TrackTemplate.screen';
+import ROUTES from './routeNames';
+
+export const STACK_SCREENS = {
+  [ROUTES.Abbreviations]: AbbreviationsScreen,
+  [ROUTES.Cast]: CastScreen,
+  [ROUTES.Days]: DaysScreen,
+  [ROUTES.ProjectFields]: ProjectFieldsScreen,
+  [ROUTES.Projects]: ProjectsScreen,
+  [ROUTES.ProjectSettings]: ProjectSettingsScreen,
+  [ROUTES.ReportDetails]: ReportDetailsScreen,
+  [ROUTES.Settings]: SettingsScreen,
+  [ROUTES.TakeEditor]: TakeEditorScreen,
+  [ROUTES.TrackTemplate]: TrackTemplateScreen,
+};
+
+export const TAB_SCREENS = {
+  Report: ReportScreen,
+};

@@ -1,0 +1,92 @@
+import {useCallback} from 'react';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import EmptyState from '../../components/common/EmptyState';
+import DaySummaryBar from '../../components/feature/takes/DaySummaryBar';
+import TakeLogButtons from '../../components/feature/takes/TakeLogButtons';
+import TakeSearchBar from '../../components/feature/takes/TakeSearchBar';
+import TakeTable from '../../components/feature/takes/TakeTable';
+import useLayout from '../../hooks/useLayout';
+import useTakeSearch from '../../hooks/useTakeSearch';
+import {
+  selectDaySummary,
+  selectTakesByDayId,
+} from '../../stores/slices/takes/selectors';
+import styles from './Report.style';
+
+/** The current day's table, with its summary or search bar and the logging buttons. */
+export default function DayLog({day, frameRate, selectedTakeId, onOpenTake}) {
+  const {isShort, isSplitView} = useLayout();
+  const takes = useSelector(state => selectTakesByDayId(state, day.id));
+  const {takeCount, circledCount, duplicateTakeIds} = useSelector(state =>
+    selectDaySummary(state, day.id),
+  );
+  const {criteria, results, openSearch, closeSearch, updateCriteria} =
+    useTakeSearch(day);
+  const tableProps = {frameRate, duplicateTakeIds, selectedTakeId, onOpenTake};
+  const isEmpty = takeCount === 0;
+
+  const handleTakeLogged = useCallback(
+    take => {
+      if (isEmpty || isSplitView) {
+        onOpenTake(take, {isSceneFocused: isEmpty});
+      }
+    },
+    [isEmpty, isSplitView, onOpenTake],
+  );
+
+  if (results) {
+    return (
+      <View key="search" style={styles.log}>
+        <TakeSearchBar
+          criteria={criteria}
+          resultCount={results.length}
+          onChange={updateCriteria}
+          onClose={closeSearch}
+        />
+        <TakeTable
+          takes={results}
+          showsDay={criteria.isWholeProject}
+          emptyState={
+            <EmptyState
+              icon="magnify"
+              title="No takes match"
+              message={
+                criteria.isWholeProject
+                  ? 'Try fewer words, or turn off a filter.'
+                  : 'Try fewer words, or search all days.'
+              }
+            />
+          }
+          {...tableProps}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.log}>
+      <DaySummaryBar
+        dayId={day.id}
+        takeCount={takeCount}
+        circledCount={circledCount}
+        onOpenSearch={openSearch}
+      />
+      <View style={[styles.tableAndButtons, isShort && styles.sideBySide]}>
+        <TakeTable
+          takes={takes}
+          followsNewest
+          emptyState={
+            <EmptyState
+              icon="clipboard-text-outline"
+              title="No takes yet"
+              message="Tap New take when sound rolls. After the first, each take is one tap."
+            />
+          }
+          {...tableProps}
+        />
+        <TakeLogButtons day={day} onTakeLogged={handleTakeLogged} />
+      </View>
+    </View>
+  );
+}

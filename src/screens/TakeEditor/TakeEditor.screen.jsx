@@ -1,0 +1,32 @@
+import {useEffect} from 'react';
+import {useSelector} from 'react-redux';
+import Screen from '../../components/common/Screen';
+import TakeEditor from '../../components/feature/takes/TakeEditor';
+import {selectTakeById} from '../../stores/slices/takes/selectors';
+
+export default function TakeEditorScreen({navigation, route}) {
+  const {dayId, takeId, isSceneFocused} = route.params;
+  const take = useSelector(state => selectTakeById(state, dayId, takeId));
+  const isDeleted = !take;
+
+  useEffect(() => {
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }, [isDeleted, navigation]);
+
+  return (
+    <Screen>
+      {take && (
+        <TakeEditor
+          take={take}
+          isSceneFocused={isSceneFocused}
+          onOpenTake={({id}) =>
+            navigation.setParams({takeId: id, isSceneFocused: false})
+          }
+          onBack={navigation.goBack}
+        />
+      )}
+    </Screen>
+  );
+}

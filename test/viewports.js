@@ -1,0 +1,7 @@
+/** Window sizes in points. */
+export const VIEWPORTS = {
+  small: {width: 360, height: 640},
+  phone: {width: 390, height: 844},
+  landscape: {width: 844, height: 390},
+  tablet: {width: 1180, height: 820},
+};
