@@ -1,0 +1,73 @@
+import {padNumber} from './formats';
+import {getFrameRateDefinition} from './frameRates';
+import {
+  formatTimecode,
+  isValidTimecode,
+  parseTimecode,
+  splitTimecode,
+  wrapFrameIndex,
+} from './timecode';
+
+// An anchor is `{frameIndex, frameRate, timestampMs}`: the frame that a
+// generator showed when `Date.now()` was `timestampMs`.
+
+const FIRST_FRAME_AFTER_DROP = 2;
+
+/** Counts on from `anchor` at the true rate, and wraps at midnight. */
+export function getFrameIndexAt({frameIndex, frameRate, timestampMs}, nowMs) {
+  const {numerator, denominator} = getFrameRateDefinition(frameRate);
+  const elapsedFrameCount = Math.floor(
+    ((nowMs - timestampMs) * numerator) / (denominator * 1000),
+  );
+  return wrapFrameIndex(frameIndex + elapsedFrameCount, frameRate);
+}
+
+/** Returns the valid timecode at `frameRate` for a second and a `fraction` of it, from 0 to below 1. */
+function buildTimecode({hours, minutes, seconds, fraction}, frameRate) {
+  const formatFields = frames =>
+    [hours, minutes, seconds, frames]
+      .map(value => padNumber(value, 2))
+      .join(':');
+  const text = formatFields(
+    Math.floor(fraction * getFrameRateDefinition(frameRate).timebase),
+  );
+  return isValidTimecode(text, frameRate)
+    ? text
+    : formatFields(FIRST_FRAME_AFTER_DROP);
+}
+
+/**
+ * Returns the timecode of `anchor` at `nowMs`. At another `frameRate` the
+ * second is kept and the frame is scaled, so the result is valid at that rate.
+ */
+export function getTimecodeAt(anchor, nowMs, frameRate = anchor.frameRate) {
+  const text = formatTimecode(getFrameIndexAt(anchor, nowMs), anchor.frameRate);
+  if (frameRate === anchor.frameRate) {
+    return text;
+  }
+  const {frames, ...fields} = splitTimecode(text);
+  const {timebase} = getFrameRateDefinition(anchor.frameRate);
+  // The middle of the frame, so that an equal timebase keeps the frame number.
+  const fraction = (frames + 0.5) / timebase;
+  return buildTimecode({...fields, fraction}, frameRate);
+}
+
+/** Throws RangeError when `text` is invalid at `frameRate`. */
+export function createAnchor(text, frameRate, timestampMs) {
+  return {frameIndex: parseTimecode(text, frameRate), frameRate, timestampMs};
+}
+
+/** Copies the local time of day at `timestampMs`, as a generator does when it is set. */
+export function createTimeOfDayAnchor(frameRate, timestampMs) {
+  const date = new Date(timestampMs);
+  const text = buildTimecode(
+    {
+      hours: date.getHours(),
+      minutes: date.getMinutes(),
+      seconds: date.getSeconds(),
+      fraction: date.getMilliseconds() / 1000,
+    },
+    frameRate,
+  );
+  return createAnchor(text, frameRate, timestampMs);
+}

@@ -1,0 +1,17 @@
+import {getUnexpiredManualClock} from '../../../domain/manualClock';
+import {getTimecodeAt} from '../../../domain/runningTimecode';
+import {selectSettings} from '../settings/selectors';
+
+/** Returns the start timecode of a take logged now, valid at `frameRate`, or '' without a source. */
+export const readStartTimecode =
+  frameRate =>
+  (_dispatch, getState, {recorderLink}) => {
+    const nowMs = Date.now();
+    const {manualClock, isManualClockUsedForTakes} = selectSettings(getState());
+    const anchor =
+      recorderLink.getTimecodeAnchor() ??
+      (isManualClockUsedForTakes
+        ? getUnexpiredManualClock(manualClock, nowMs)
+        : null);
+    return anchor ? getTimecodeAt(anchor, nowMs, frameRate) : '';
+  };
