@@ -1,4 +1,4 @@
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import escapeHtml from 'escape-html';
 import {joinParts} from './markup';
 import {FONTS} from './metrics';
