@@ -1,4 +1,4 @@
-import {getChangedKeys, getDifference} from './changes';
+import {getChangedKeys, getDifference} from '../changes';
 import {createRowKeys, FORMAT_VERSION, INDEX_KEY} from './format';
 
 const rowKeys = createRowKeys(FORMAT_VERSION);

@@ -1,4 +1,4 @@
-import {getChangedKeys, getDifference} from './changes';
+import {getChangedKeys, getDifference} from '../changes';
 
 const PROJECTS_DIRECTORY = 'projects';
 

@@ -1,4 +1,4 @@
-import {getDifference} from './changes';
+import {getDifference} from '../changes';
 import {readCloudTokens} from './cloudTokens';
 import {
   createEmptyState,
