@@ -1,5 +1,6 @@
 import {MAX_DOCUMENT_BYTES} from '../../constants/limits';
 import {convertFileUriToPath, isFileUri} from '../fileUri';
+import {pickFiles} from './pickFiles';
 
 // The picked name never becomes part of a path.
 const LOCAL_COPY_NAME = 'picked-document.pdf';
@@ -29,22 +30,6 @@ function validateSize(size, fileName) {
 
 /** Imports PDFs, over the APIs of @react-native-documents/picker and @dr.pogodin/react-native-fs. */
 export function createDocumentPicker({library, fileSystem, fileStorage}) {
-  async function pickFile() {
-    try {
-      const [file] = await library.pick({type: [library.types.pdf]});
-      return file;
-    } catch (error) {
-      const {IN_PROGRESS, OPERATION_CANCELED} = library.errorCodes;
-      if (
-        library.isErrorWithCode(error) &&
-        [IN_PROGRESS, OPERATION_CANCELED].includes(error.code)
-      ) {
-        return null;
-      }
-      throw error;
-    }
-  }
-
   async function copyFile({uri, name}, filePath) {
     try {
       const [copy] = await library.keepLocalCopy({
@@ -100,7 +85,7 @@ export function createDocumentPicker({library, fileSystem, fileStorage}) {
      * Resolves `{fileName}`, or null on cancel. A rejection leaves no file.
      */
     async importPdf(filePath) {
-      const file = await pickFile();
+      const [file] = await pickFiles(library, {type: [library.types.pdf]});
       if (!file) {
         return null;
       }
