@@ -1,0 +1,50 @@
+import {createTrack, FILE_NAME_SOURCE} from './records';
+import {getTimecodeAt} from './runningTimecode';
+
+// A recording is `{sessionId, number, frameRate, startFrameIndex, endFrameIndex,
+// armedTracks, fileName}`, as the bridge reports it.
+
+export function getRecordingId({sessionId, number}) {
+  return `${sessionId}-${number}`;
+}
+
+/** Returns how many recordings began after `previousRecording`, which can be null, up to `recording`. */
+export function countRecordingsSince(previousRecording, recording) {
+  return previousRecording?.sessionId === recording.sessionId
+    ? recording.number - previousRecording.number
+    : recording.number;
+}
+
+/** Returns a timecode of `recording` as text that is valid at the project's `frameRate`. */
+function convertTimecode(recording, frameIndex, frameRate) {
+  const anchor = {frameIndex, frameRate: recording.frameRate, timestampMs: 0};
+  return getTimecodeAt(anchor, 0, frameRate);
+}
+
+export function getEndTimecode(recording, frameRate) {
+  return convertTimecode(recording, recording.endFrameIndex, frameRate);
+}
+
+/** An armed track that `tracks` lacks is added without a name. */
+function applyArmedTracks(tracks, armedTracks) {
+  const addedTracks = armedTracks
+    .filter(index => tracks.every(track => track.index !== index))
+    .map(index => ({index}));
+  return [...tracks, ...addedTracks]
+    .map(track =>
+      createTrack({...track, armed: armedTracks.includes(track.index)}),
+    )
+    .sort((a, b) => a.index - b.index);
+}
+
+/** Returns the fields that the start of `recording` sets on a take with `tracks`. */
+export function getRecordingTakeFields(recording, tracks, frameRate) {
+  return {
+    recordingId: getRecordingId(recording),
+    fileName: recording.fileName,
+    fileNameSource: FILE_NAME_SOURCE.recorder,
+    startTc: convertTimecode(recording, recording.startFrameIndex, frameRate),
+    endTc: null,
+    tracks: applyArmedTracks(tracks, recording.armedTracks),
+  };
+}

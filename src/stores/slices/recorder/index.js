@@ -1,0 +1,62 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {INITIAL_STATUS} from '../../../services/recorderLink';
+import {setCurrentDay} from '../days';
+
+/** What automatic logging tells the user. Each comment lists the notice's other fields. */
+export const NOTICE = {
+  // recordingCount
+  missedRecordings: 'missedRecordings',
+  possiblyMissedRecordings: 'possiblyMissedRecordings',
+  // day, projectName
+  loggedOnDay: 'loggedOnDay',
+  // day, projectName
+  addedDay: 'addedDay',
+  noProject: 'noProject',
+  dayFull: 'dayFull',
+};
+
+const recorderSlice = createSlice({
+  name: 'recorder',
+  initialState: {
+    // A copy of `recorderLink.getStatus()`.
+    linkStatus: INITIAL_STATUS,
+    isPermissionDenied: false,
+    // {[kind]: {kind, ...fields}}
+    notices: {},
+  },
+  reducers: {
+    setLinkStatus(state, {payload: linkStatus}) {
+      state.linkStatus = linkStatus;
+    },
+    setPermissionDenied(state, {payload: isPermissionDenied}) {
+      state.isPermissionDenied = isPermissionDenied;
+    },
+    showNotice(state, {payload: notice}) {
+      state.notices[notice.kind] = notice;
+    },
+    addMissedRecordings(state, {payload: recordingCount}) {
+      const kind = NOTICE.missedRecordings;
+      state.notices[kind] ??= {kind, recordingCount: 0};
+      state.notices[kind].recordingCount += recordingCount;
+    },
+    dismissNotice(state, {payload: kind}) {
+      delete state.notices[kind];
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(setCurrentDay, (state, {payload: {dayId}}) => {
+      if (state.notices[NOTICE.loggedOnDay]?.day.id === dayId) {
+        delete state.notices[NOTICE.loggedOnDay];
+      }
+    });
+  },
+});
+
+export const {
+  addMissedRecordings,
+  dismissNotice,
+  setLinkStatus,
+  setPermissionDenied,
+  showNotice,
+} = recorderSlice.actions;
+export default recorderSlice.reducer;

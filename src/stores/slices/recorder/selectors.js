@@ -1,0 +1,34 @@
+import {BLUETOOTH, TRANSPORT} from '../../../constants/recorder';
+import {getRecordingId} from '../../../domain/recordings';
+import {selectSettings} from '../settings/selectors';
+import {selectTakesByDayId} from '../takes/selectors';
+
+export const selectLinkStatus = state => state.recorder.linkStatus;
+
+export const selectRecorderNotices = state => state.recorder.notices;
+
+/** Android's Bluetooth state does not include the permission. */
+export const selectBluetoothState = state =>
+  state.recorder.isPermissionDenied
+    ? BLUETOOTH.denied
+    : selectLinkStatus(state).bluetooth;
+
+export const selectIsRecording = state =>
+  selectLinkStatus(state).recorder?.transport === TRANSPORT.recording;
+
+export function selectTakeOfRecording(state, dayId, recording) {
+  const recordingId = getRecordingId(recording);
+  return selectTakesByDayId(state, dayId).findLast(
+    take => take.recordingId === recordingId,
+  );
+}
+
+/** The take of the recording in progress, or undefined. */
+export const selectRollingTake = state =>
+  selectIsRecording(state)
+    ? selectTakeOfRecording(
+        state,
+        selectSettings(state).lastRecording?.dayId,
+        selectLinkStatus(state).recorder.recording,
+      )
+    : undefined;
