@@ -1,5 +1,6 @@
 import {createFakeWakeLock} from '../test/fakes/wakeLock';
 import DatePicker from './standIns/DatePicker';
+import {createPreviewPdfRenderer} from './standIns/pdfRenderer';
 import {createPreviewStorage} from './standIns/storage';
 
 /** Returns the preview's `services`, and the `fakes` below them. */
@@ -13,6 +14,7 @@ export async function createPreviewServices({databaseName, faults}) {
     services: {
       ...storageServices,
       DatePicker,
+      pdfRenderer: createPreviewPdfRenderer({faults, fileSystem}),
       wakeLock: createFakeWakeLock(),
     },
   };

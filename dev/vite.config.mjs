@@ -1,5 +1,6 @@
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
+import {createPrintPdfPlugin} from './plugins/printPdf.mjs';
 
 // The navigation libraries ship `.web.js` files. The app itself has none.
 const extensions = ['.web.js', '.mjs', '.js', '.jsx', '.json'];
@@ -8,7 +9,7 @@ const moduleTypes = {'.js': 'jsx'};
 
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
-  plugins: [react()],
+  plugins: [react(), createPrintPdfPlugin()],
   define: {__DEV__: mode !== 'production', global: 'globalThis'},
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],

@@ -7,6 +7,7 @@ import {selectTakesByDayId} from '../../../../stores/slices/takes/selectors';
 import Card from '../../../common/Card';
 import IconButton from '../../../common/IconButton';
 import ListRow from '../../../common/ListRow';
+import ReportStatus from '../../report/ReportStatus';
 
 function DayRow({day, onSelect, onOpenMenu}) {
   const takeCount = useSelector(
@@ -30,8 +31,9 @@ function DayRow({day, onSelect, onOpenMenu}) {
           />
         )
       }
-      onPress={() => onSelect(day)}
-    />
+      onPress={() => onSelect(day)}>
+      <ReportStatus dayId={day.id} />
+    </ListRow>
   );
 }
 

@@ -10,6 +10,7 @@ import ROUTES from '../../../../navigator/config/routeNames';
 import Button from '../../../common/Button';
 import IconButton from '../../../common/IconButton';
 import Text from '../../../common/Text';
+import ReportStatus from '../../report/ReportStatus';
 import styles from './style';
 
 export default function DaySummaryBar({
@@ -29,6 +30,7 @@ export default function DaySummaryBar({
             circledCount > 0 && `${formatNumber(circledCount)}\u00a0circled`,
           )}
         </Text>
+        <ReportStatus dayId={dayId} />
       </View>
       <IconButton icon="magnify" label="Search takes" onPress={onOpenSearch} />
       <Button

@@ -28,16 +28,24 @@ export default function TakeTable({
 }) {
   const listRef = useRef(null);
   const [tableWidth, setTableWidth] = useState(0);
-  const fontScale = Math.min(
-    Math.max(1, useWindowDimensions().fontScale),
-    MAX_FONT_SCALE,
-  );
+  const windowSize = useWindowDimensions();
+  const fontScale = Math.min(Math.max(1, windowSize.fontScale), MAX_FONT_SCALE);
   const rowHeight = Math.round(ROW_HEIGHT * fontScale);
   const isWide = tableWidth >= WIDE_MIN_WIDTH * fontScale;
 
+  // FlashList renders no row far above this index until it scrolls, so it must be a full window from the end.
+  const lastWindowIndex =
+    takes.length - Math.ceil(windowSize.height / rowHeight);
   const [initialScrollIndex] = useState(
-    followsNewest && takes.length > 0 ? takes.length - 1 : undefined,
+    followsNewest && lastWindowIndex > 0 ? lastWindowIndex : undefined,
   );
+
+  function handleLoad() {
+    if (followsNewest) {
+      listRef.current?.scrollToEnd({animated: false});
+    }
+  }
+
   const previousTakeCount = useRef(takes.length);
   useEffect(() => {
     if (followsNewest && takes.length > previousTakeCount.current) {
@@ -87,6 +95,7 @@ export default function TakeTable({
             initialScrollIndex={initialScrollIndex}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={DISABLED}
+            onLoad={handleLoad}
           />
         </View>
       )}
