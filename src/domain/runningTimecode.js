@@ -2,6 +2,7 @@ import {padNumber} from './formats';
 import {getFrameRateDefinition} from './frameRates';
 import {
   formatTimecode,
+  getFramesPerDay,
   isValidTimecode,
   parseTimecode,
   splitTimecode,
@@ -13,13 +14,39 @@ import {
 
 const FIRST_FRAME_AFTER_DROP = 2;
 
+function convertMsToFrames(durationMs, frameRate) {
+  const {numerator, denominator} = getFrameRateDefinition(frameRate);
+  return (durationMs * numerator) / (denominator * 1000);
+}
+
 /** Counts on from `anchor` at the true rate, and wraps at midnight. */
 export function getFrameIndexAt({frameIndex, frameRate, timestampMs}, nowMs) {
-  const {numerator, denominator} = getFrameRateDefinition(frameRate);
-  const elapsedFrameCount = Math.floor(
-    ((nowMs - timestampMs) * numerator) / (denominator * 1000),
-  );
-  return wrapFrameIndex(frameIndex + elapsedFrameCount, frameRate);
+  const elapsedFrames = convertMsToFrames(nowMs - timestampMs, frameRate);
+  return wrapFrameIndex(frameIndex + Math.floor(elapsedFrames), frameRate);
+}
+
+/** Returns the milliseconds from the start of the current frame to `nowMs`. */
+export function getFramePhaseMs({frameRate, timestampMs}, nowMs) {
+  const elapsedFrames = convertMsToFrames(nowMs - timestampMs, frameRate);
+  const frameFraction = elapsedFrames - Math.floor(elapsedFrames);
+  return Math.round(frameFraction / convertMsToFrames(1, frameRate));
+}
+
+/**
+ * Returns the number of frames by which `anchor` is ahead of `referenceAnchor`,
+ * across midnight too, or null when their rates differ.
+ */
+export function getOffsetFrames(anchor, referenceAnchor) {
+  const {frameIndex, frameRate, timestampMs} = referenceAnchor;
+  if (anchor.frameRate !== frameRate) {
+    return null;
+  }
+  const offsetFrames =
+    anchor.frameIndex -
+    frameIndex +
+    Math.round(convertMsToFrames(timestampMs - anchor.timestampMs, frameRate));
+  const halfDay = getFramesPerDay(frameRate) / 2;
+  return wrapFrameIndex(offsetFrames + halfDay, frameRate) - halfDay;
 }
 
 /** Returns the valid timecode at `frameRate` for a second and a `fraction` of it, from 0 to below 1. */
