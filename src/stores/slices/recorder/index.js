@@ -4,15 +4,16 @@ import {setCurrentDay} from '../days';
 
 /** What automatic logging tells the user. Each comment lists the notice's other fields. */
 export const NOTICE = {
-  // recordingCount
-  missedRecordings: 'missedRecordings',
-  possiblyMissedRecordings: 'possiblyMissedRecordings',
-  // day, projectName
-  loggedOnDay: 'loggedOnDay',
-  // day, projectName
-  addedDay: 'addedDay',
+  linkLost: 'linkLost',
+  bridgeRestarted: 'bridgeRestarted',
   noProject: 'noProject',
   dayFull: 'dayFull',
+  // recordingCount
+  missedRecordings: 'missedRecordings',
+  // day
+  loggedOnDay: 'loggedOnDay',
+  // day
+  addedDay: 'addedDay',
 };
 
 const recorderSlice = createSlice({
@@ -20,6 +21,8 @@ const recorderSlice = createSlice({
   initialState: {
     // A copy of `recorderLink.getStatus()`.
     linkStatus: INITIAL_STATUS,
+    // The bridge's last reported session, which outlasts a link loss.
+    sessionId: null,
     isPermissionDenied: false,
     // {[kind]: {kind, ...fields}}
     notices: {},
@@ -27,6 +30,9 @@ const recorderSlice = createSlice({
   reducers: {
     setLinkStatus(state, {payload: linkStatus}) {
       state.linkStatus = linkStatus;
+      if (linkStatus.recorder) {
+        state.sessionId = linkStatus.recorder.recording.sessionId;
+      }
     },
     setPermissionDenied(state, {payload: isPermissionDenied}) {
       state.isPermissionDenied = isPermissionDenied;

@@ -32,3 +32,8 @@ export const selectRollingTake = state =>
         selectLinkStatus(state).recorder.recording,
       )
     : undefined;
+
+/** `take` can be undefined. A connection includes its automatic reconnects. */
+export const selectIsMadeDuringConnection = (state, take) =>
+  take !== undefined &&
+  Date.parse(take.createdAt) >= selectLinkStatus(state).connectedAtMs;

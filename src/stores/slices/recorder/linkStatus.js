@@ -1,0 +1,33 @@
+import {updateSettings} from '../settings';
+import {selectSettings} from '../settings/selectors';
+import {logRecorderState} from './autoLog';
+import {selectLinkStatus} from './selectors';
+import {dismissNotice, NOTICE, setLinkStatus, showNotice} from '.';
+
+/** `kind` is the NOTICE that gives the reason. */
+export const warnOfMissedRecordings = kind => (dispatch, getState) => {
+  if (selectSettings(getState()).isAutoLogEnabled) {
+    dispatch(showNotice({kind}));
+  }
+};
+
+/** Stores a status of the recorder link, and logs the takes that follow from it. */
+export const applyLinkStatus = status => (dispatch, getState) => {
+  const previousStatus = selectLinkStatus(getState());
+  const previousSessionId = getState().recorder.sessionId;
+  const {bridge, recorder} = status;
+  dispatch(setLinkStatus(status));
+  if (!recorder || recorder === previousStatus.recorder) {
+    return;
+  }
+
+  const isFirstState = previousStatus.connectedAtMs === null;
+  if (isFirstState) {
+    dispatch(updateSettings({lastBridge: bridge}));
+  } else if (recorder.recording.sessionId !== previousSessionId) {
+    dispatch(warnOfMissedRecordings(NOTICE.bridgeRestarted));
+  }
+  // The bridge's count of recordings now tells what was missed.
+  dispatch(dismissNotice(NOTICE.linkLost));
+  dispatch(logRecorderState(recorder, {isFirstState}));
+};
