@@ -13,3 +13,9 @@ export function createFakeRecorder({
     fakes: {bleManager, bridge: bridges[0]},
   };
 }
+
+/** Gives `services` the new link of a restarted process. The bridge keeps its state. */
+export function replaceRecorderLink({services, fakes}) {
+  services.recorderLink.disconnect();
+  services.recorderLink = createRecorderLink(() => fakes.bleManager);
+}
