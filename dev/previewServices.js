@@ -1,6 +1,10 @@
+import {createDocumentPicker} from '../src/services/documentPicker';
 import {createFakeWakeLock} from '../test/fakes/wakeLock';
 import DatePicker from './standIns/DatePicker';
 import {createPreviewPdfRenderer} from './standIns/pdfRenderer';
+import {createPreviewPdfView} from './standIns/PdfView';
+import {createPreviewPermissions} from './standIns/permissions';
+import {createPreviewPickerLibrary} from './standIns/pickerLibrary';
 import {createPreviewStorage} from './standIns/storage';
 
 /** Returns the preview's `services`, and the `fakes` below them. */
@@ -9,12 +13,20 @@ export async function createPreviewServices({databaseName, faults}) {
     databaseName,
     faults,
   });
+  const pickerLibrary = createPreviewPickerLibrary({fileSystem});
   return {
     fakes: {fileSystem},
     services: {
       ...storageServices,
       DatePicker,
       pdfRenderer: createPreviewPdfRenderer({faults, fileSystem}),
+      documentPicker: createDocumentPicker({
+        library: pickerLibrary,
+        fileSystem,
+        fileStorage: storageServices.fileStorage,
+      }),
+      PdfView: createPreviewPdfView({fileSystem}),
+      permissions: createPreviewPermissions({faults}),
       wakeLock: createFakeWakeLock(),
     },
   };

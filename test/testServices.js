@@ -1,9 +1,14 @@
+import {createDocumentPicker} from '../src/services/documentPicker';
 import {createFileStorage} from '../src/services/fileStorage';
 import {createPdfRenderer} from '../src/services/pdfRenderer';
+import {createPermissions} from '../src/services/permissions';
 import FakeDatePicker from './fakes/DatePicker';
 import {createFakeFileSystem} from './fakes/fileSystem';
 import {createFakeHtmlToPdf} from './fakes/htmlToPdf';
 import {createFakeKeyValueStorage} from './fakes/keyValueStorage';
+import {createFakePdfView} from './fakes/PdfView';
+import {createFakePermissionLibrary} from './fakes/permissionLibrary';
+import {createFakePickerLibrary} from './fakes/pickerLibrary';
 import {createFakeSecureStorage} from './fakes/secureStorage';
 import {createFakeWakeLock} from './fakes/wakeLock';
 
@@ -11,15 +16,28 @@ import {createFakeWakeLock} from './fakes/wakeLock';
 export function createTestServices() {
   const fileSystem = createFakeFileSystem();
   const htmlToPdf = createFakeHtmlToPdf({fileSystem});
+  const fileStorage = createFileStorage(fileSystem);
+  const permissionLibrary = createFakePermissionLibrary();
+  const pickerLibrary = createFakePickerLibrary({fileSystem});
   return {
-    fakes: {fileSystem, htmlToPdf},
+    fakes: {fileSystem, htmlToPdf, permissionLibrary, pickerLibrary},
     services: {
       DatePicker: FakeDatePicker,
-      fileStorage: createFileStorage(fileSystem),
+      documentPicker: createDocumentPicker({
+        library: pickerLibrary,
+        fileSystem,
+        fileStorage,
+      }),
+      fileStorage,
       keyValueStorage: createFakeKeyValueStorage(),
       pdfRenderer: createPdfRenderer({
         generatePDF: htmlToPdf.generatePDF,
         fileSystem,
+      }),
+      PdfView: createFakePdfView({fileSystem}),
+      permissions: createPermissions({
+        library: permissionLibrary,
+        platform: permissionLibrary.platform,
       }),
       secureStorage: createFakeSecureStorage(),
       wakeLock: createFakeWakeLock(),

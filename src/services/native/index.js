@@ -1,18 +1,25 @@
 import * as fileSystem from '@dr.pogodin/react-native-fs';
 import {createFileStorage} from '../fileStorage';
 import DatePicker from './DatePicker';
+import {createNativeDocumentPicker} from './documentPicker';
 import {createKeyValueStorage} from './keyValueStorage';
 import {createNativePdfRenderer} from './pdfRenderer';
+import PdfView from './PdfView';
+import {createNativePermissions} from './permissions';
 import {createSecureStorage} from './secureStorage';
 import {createWakeLock} from './wakeLock';
 
 /** The services of the phone. */
 export function createNativeServices() {
+  const fileStorage = createFileStorage(fileSystem);
   return {
     DatePicker,
-    fileStorage: createFileStorage(fileSystem),
+    documentPicker: createNativeDocumentPicker(fileStorage),
+    fileStorage,
     keyValueStorage: createKeyValueStorage(),
     pdfRenderer: createNativePdfRenderer(),
+    PdfView,
+    permissions: createNativePermissions(),
     secureStorage: createSecureStorage(),
     wakeLock: createWakeLock(),
   };

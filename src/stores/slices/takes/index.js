@@ -40,7 +40,10 @@ const takesSlice = createSlice({
         applyChanges(state, payload);
       },
     },
-    /** One change to several takes: `{dayId, updates: [{takeId, changes}], addedTakes, removedTakeIds}`. */
+    /**
+     * One change to several takes: `{dayId, updates: [{takeId, changes}], addedTakes, removedTakeIds}`.
+     * Added takes go last, or to the ascending `addedIndexes` of the result.
+     */
     changeTakes: {
       prepare: addUpdatedAt,
       reducer(state, {payload}) {
@@ -49,19 +52,28 @@ const takesSlice = createSlice({
           updatedAt,
           updates = [],
           addedTakes = [],
+          addedIndexes = [],
           removedTakeIds = [],
         } = payload;
         if (!state[dayId]) {
           return;
         }
-        updates.forEach(update =>
-          applyChanges(state, {...update, dayId, updatedAt}),
-        );
         const removedIds = new Set(removedTakeIds);
-        state[dayId] = [
-          ...state[dayId].filter(take => !removedIds.has(take.id)),
-          ...addedTakes,
-        ];
+        const changesById = new Map(
+          updates.map(({takeId, changes}) => [takeId, changes]),
+        );
+        const previousTakes = original(state)[dayId];
+        const takes = previousTakes
+          .filter(take => !removedIds.has(take.id))
+          .map(take =>
+            changesById.has(take.id)
+              ? {...take, ...changesById.get(take.id), updatedAt}
+              : take,
+          );
+        addedTakes.forEach((take, position) =>
+          takes.splice(addedIndexes[position] ?? takes.length, 0, take),
+        );
+        state[dayId] = takes;
       },
     },
     removeTake(state, {payload: {dayId, takeId}}) {
