@@ -1,3 +1,6 @@
+// Not UTC, so that a date that depends on the time zone fails its test.
+process.env.TZ = 'America/Los_Angeles';
+
 const ES_MODULE_PACKAGES = [
   '@dr.pogodin',
   '@exodus/bytes',
