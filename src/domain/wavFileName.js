@@ -1,0 +1,3 @@
+export function removeWavExtension(fileName) {
+  return fileName.trim().replace(/\.wav$/i, '');
+}
