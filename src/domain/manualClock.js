@@ -1,6 +1,4 @@
-export const MANUAL_CLOCK_LIFETIME_HOURS = 18;
-
-const LIFETIME_MS = MANUAL_CLOCK_LIFETIME_HOURS * 60 * 60 * 1000;
+const LIFETIME_MS = 18 * 60 * 60 * 1000;
 
 /** `manualClock` is the anchor that the user set by hand. */
 export function getManualClockExpiryMs(manualClock) {

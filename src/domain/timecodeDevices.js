@@ -13,6 +13,10 @@ export function isBatteryLow(battery) {
   return battery !== null && battery <= LOW_BATTERY_PERCENT;
 }
 
+export function formatBattery(battery) {
+  return battery === null ? 'DC in' : `${battery}%`;
+}
+
 export function formatLastSeen(device, nowMs) {
   const seconds = Math.floor((nowMs - device.lastSeen) / 1000);
   // A device that reports once a second is up to two seconds old at the next poll.

@@ -3,6 +3,7 @@ import {getDurationSeconds} from '../../../../domain/timecode';
 import Columns from '../../../common/Columns';
 import TextField from '../../../common/TextField';
 import TimecodeField from '../../../common/TimecodeField';
+import ManualClockOffer from '../../timecode/ManualClockOffer';
 
 /** Start and end timecode, and the file name. */
 export default function RecordingFields({take, frameRate, onSave}) {
@@ -30,6 +31,13 @@ export default function RecordingFields({take, frameRate, onSave}) {
           onSave={endTc => onSave({endTc: endTc || null})}
         />
       </Columns>
+      {take.startTc === '' && (
+        <ManualClockOffer
+          take={take}
+          frameRate={frameRate}
+          onSelect={startTc => onSave({startTc})}
+        />
+      )}
       <TextField
         label="File name"
         variant="mono"

@@ -1,0 +1,53 @@
+import {View} from 'react-native';
+import {formatCount} from '../../../../domain/formats';
+import {
+  areAllDevicesJammed,
+  summarizeDevices,
+} from '../../../../domain/timecodeDevices';
+import useClockValue from '../../../../hooks/useClockValue';
+import Button from '../../../common/Button';
+import IconButton from '../../../common/IconButton';
+import Text from '../../../common/Text';
+import styles from './style';
+
+export default function DeviceListHeader({
+  devices,
+  frameRate,
+  isConnected,
+  onJamAll,
+  onOpenMenu,
+}) {
+  const summary = useClockValue(nowMs =>
+    summarizeDevices(devices, frameRate, nowMs),
+  );
+  const areAllJammed = useClockValue(nowMs =>
+    areAllDevicesJammed(devices, nowMs),
+  );
+  return (
+    <View style={styles.titleRow}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="bodyStrong">
+          {formatCount(devices.length, 'device')}
+        </Text>
+        {devices.length > 0 && (
+          <Text variant="caption" color="textSecondary">
+            {summary}
+          </Text>
+        )}
+      </View>
+      <Button
+        label={areAllJammed ? 'Stop jam' : 'Jam all'}
+        icon={areAllJammed ? 'sync-off' : 'sync'}
+        variant={areAllJammed ? 'outline' : 'accent'}
+        isCompact
+        isDisabled={!isConnected || devices.length === 0}
+        onPress={() => onJamAll(!areAllJammed)}
+      />
+      <IconButton
+        icon="dots-vertical"
+        label="Master unit options"
+        onPress={onOpenMenu}
+      />
+    </View>
+  );
+}
