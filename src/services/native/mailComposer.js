@@ -1,0 +1,6 @@
+import Share from 'react-native-share';
+import {createMailComposer} from '../mailComposer';
+
+export function createNativeMailComposer() {
+  return createMailComposer(Share);
+}
