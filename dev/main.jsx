@@ -1,5 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import App from '../src/App';
+import getAppStore from '../src/stores/getAppStore';
 import {createFaultSwitches} from './faultSwitches';
 import {createPreviewServices} from './previewServices';
 import {seedIfEmpty} from './seeds';
@@ -20,7 +21,7 @@ async function startPreview() {
   await Promise.all([...document.fonts].map(font => font.load()));
 
   // For the frame page and the end-to-end tests.
-  window.preview = {faults, fakes};
+  window.preview = {faults, fakes, store: getAppStore(services).store};
   window.parent.postMessage('previewStarted', window.location.origin);
   createRoot(document.getElementById('root')).render(
     <App services={services} />,

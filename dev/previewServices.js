@@ -5,6 +5,7 @@ import {createPreviewPdfRenderer} from './standIns/pdfRenderer';
 import {createPreviewPdfView} from './standIns/PdfView';
 import {createPreviewPermissions} from './standIns/permissions';
 import {createPreviewPickerLibrary} from './standIns/pickerLibrary';
+import {createPreviewRecorder} from './standIns/recorder';
 import {createPreviewStorage} from './standIns/storage';
 
 /** Returns the preview's `services`, and the `fakes` below them. */
@@ -14,9 +15,11 @@ export async function createPreviewServices({databaseName, faults}) {
     faults,
   });
   const pickerLibrary = createPreviewPickerLibrary({fileSystem});
+  const recorder = createPreviewRecorder({faults});
   return {
-    fakes: {fileSystem},
+    fakes: {...recorder.fakes, fileSystem},
     services: {
+      ...recorder.services,
       ...storageServices,
       DatePicker,
       pdfRenderer: createPreviewPdfRenderer({faults, fileSystem}),

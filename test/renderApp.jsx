@@ -2,6 +2,7 @@ import {render} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import App from '../src/App';
 import getAppStore from '../src/stores/getAppStore';
+import {replaceRecorderLink} from './fakes/recorder';
 import {advanceTime, installFakeAppState} from './interactions';
 import {seedStorage} from './seedStorage';
 import {createTestServices} from './testServices';
@@ -38,6 +39,7 @@ export async function renderApp({
     /** Closes the app and starts it again on the same storage. */
     restartApp() {
       view.unmount();
+      replaceRecorderLink(environment);
       return renderApp({viewport, now: Date.now(), environment});
     },
   };

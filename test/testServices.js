@@ -9,6 +9,7 @@ import {createFakeKeyValueStorage} from './fakes/keyValueStorage';
 import {createFakePdfView} from './fakes/PdfView';
 import {createFakePermissionLibrary} from './fakes/permissionLibrary';
 import {createFakePickerLibrary} from './fakes/pickerLibrary';
+import {createFakeRecorder} from './fakes/recorder';
 import {createFakeSecureStorage} from './fakes/secureStorage';
 import {createFakeWakeLock} from './fakes/wakeLock';
 
@@ -19,9 +20,17 @@ export function createTestServices() {
   const fileStorage = createFileStorage(fileSystem);
   const permissionLibrary = createFakePermissionLibrary();
   const pickerLibrary = createFakePickerLibrary({fileSystem});
+  const recorder = createFakeRecorder();
   return {
-    fakes: {fileSystem, htmlToPdf, permissionLibrary, pickerLibrary},
+    fakes: {
+      ...recorder.fakes,
+      fileSystem,
+      htmlToPdf,
+      permissionLibrary,
+      pickerLibrary,
+    },
     services: {
+      ...recorder.services,
       DatePicker: FakeDatePicker,
       documentPicker: createDocumentPicker({
         library: pickerLibrary,

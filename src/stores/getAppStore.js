@@ -1,3 +1,4 @@
+import {startRecorderSync} from './slices/recorder/sync';
 import {createAppStore} from '.';
 
 const appStores = new WeakMap();
@@ -8,7 +9,9 @@ const appStores = new WeakMap();
  */
 export default function getAppStore(services) {
   if (!appStores.has(services)) {
-    appStores.set(services, createAppStore(services));
+    const appStore = createAppStore(services);
+    startRecorderSync(appStore, services);
+    appStores.set(services, appStore);
   }
   return appStores.get(services);
 }

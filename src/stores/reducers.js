@@ -3,6 +3,7 @@ import cast from './slices/cast';
 import days from './slices/days';
 import documents from './slices/documents';
 import projects from './slices/projects';
+import recorder from './slices/recorder';
 import reportGenerations from './slices/reportGenerations';
 import reports from './slices/reports';
 import retainedFiles from './slices/retainedFiles';
@@ -25,6 +26,7 @@ export const persistedReducers = {
 
 /** Reset at each start. */
 export const transientReducers = {
+  recorder,
   reportGenerations,
   retainedFiles,
   storageStatus,

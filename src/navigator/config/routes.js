@@ -6,9 +6,12 @@ import ProjectsScreen from '../../screens/Projects/Projects.screen';
 import ProjectSettingsScreen from '../../screens/ProjectSettings/ProjectSettings.screen';
 import ReportScreen from '../../screens/Report/Report.screen';
 import ReportDetailsScreen from '../../screens/ReportDetails/ReportDetails.screen';
+import ReportPreviewScreen from '../../screens/ReportPreview/ReportPreview.screen';
 import SettingsScreen from '../../screens/Settings/Settings.screen';
 import TakeEditorScreen from '../../screens/TakeEditor/TakeEditor.screen';
+import TimecodeScreen from '../../screens/Timecode/Timecode.screen';
 import TrackTemplateScreen from '../../screens/TrackTemplate/TrackTemplate.screen';
+import VideoScreen from '../../screens/Video/Video.screen';
 import ROUTES from './routeNames';
 
 export const STACK_SCREENS = {
@@ -19,6 +22,7 @@ export const STACK_SCREENS = {
   [ROUTES.Projects]: ProjectsScreen,
   [ROUTES.ProjectSettings]: ProjectSettingsScreen,
   [ROUTES.ReportDetails]: ReportDetailsScreen,
+  [ROUTES.ReportPreview]: ReportPreviewScreen,
   [ROUTES.Settings]: SettingsScreen,
   [ROUTES.TakeEditor]: TakeEditorScreen,
   [ROUTES.TrackTemplate]: TrackTemplateScreen,
@@ -26,4 +30,6 @@ export const STACK_SCREENS = {
 
 export const TAB_SCREENS = {
   Report: ReportScreen,
+  Timecode: TimecodeScreen,
+  Video: VideoScreen,
 };

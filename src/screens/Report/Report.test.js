@@ -136,6 +136,19 @@ describe('after a track edit on the newest take', () => {
   );
 });
 
+it('applies a template edit made after Use for next takes without asking', async () => {
+  const {getTakes} = await renderTakeLog({
+    takes: [buildTake({areTracksEdited: true})],
+  });
+  await pressButton('Project settings');
+  await pressButton(/^Tracks,/);
+  await fillField('Track 2 name', 'Plant');
+  await pressButton('Back');
+  await pressButton('Back');
+  await pressButton(/^New take/);
+  expect(getTakes()[1].tracks[1].name).toBe('Plant');
+});
+
 describe('rows', () => {
   it('circles a take with one press on its number', async () => {
     const {getTakes} = await renderTakeLog({takes: [buildTake()]});

@@ -10,8 +10,8 @@ import TrackList from '../../components/feature/tracks/TrackList';
 import {MAX_TRACK_COUNT} from '../../constants/limits';
 import {addTrack} from '../../domain/tracks';
 import {selectActiveProject} from '../../stores/slices/projects/selectors';
-import {setTrackTemplate} from '../../stores/slices/trackTemplates';
 import {selectTrackTemplate} from '../../stores/slices/trackTemplates/selectors';
+import {editTrackTemplate} from '../../stores/slices/trackTemplates/thunks';
 
 export default function TrackTemplateScreen() {
   const dispatch = useDispatch();
@@ -22,7 +22,7 @@ export default function TrackTemplateScreen() {
   const isFull = tracks.length === MAX_TRACK_COUNT;
 
   const saveTracks = nextTracks =>
-    dispatch(setTrackTemplate({projectId, tracks: nextTracks}));
+    dispatch(editTrackTemplate(projectId, nextTracks));
 
   function appendTrack() {
     setIsRemoving(false);

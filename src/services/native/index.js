@@ -6,6 +6,7 @@ import {createKeyValueStorage} from './keyValueStorage';
 import {createNativePdfRenderer} from './pdfRenderer';
 import PdfView from './PdfView';
 import {createNativePermissions} from './permissions';
+import {createNativeRecorderLink} from './recorderLink';
 import {createSecureStorage} from './secureStorage';
 import {createWakeLock} from './wakeLock';
 
@@ -20,6 +21,7 @@ export function createNativeServices() {
     pdfRenderer: createNativePdfRenderer(),
     PdfView,
     permissions: createNativePermissions(),
+    recorderLink: createNativeRecorderLink(),
     secureStorage: createSecureStorage(),
     wakeLock: createWakeLock(),
   };
