@@ -1,4 +1,5 @@
 import {createDocumentPicker} from '../src/services/documentPicker';
+import {createMailComposer} from '../src/services/mailComposer';
 import {createFakeWakeLock} from '../test/fakes/wakeLock';
 import DatePicker from './standIns/DatePicker';
 import {createPreviewPdfRenderer} from './standIns/pdfRenderer';
@@ -6,6 +7,7 @@ import {createPreviewPdfView} from './standIns/PdfView';
 import {createPreviewPermissions} from './standIns/permissions';
 import {createPreviewPickerLibrary} from './standIns/pickerLibrary';
 import {createPreviewRecorder} from './standIns/recorder';
+import {createPreviewShareLibrary} from './standIns/shareLibrary';
 import {createPreviewStorage} from './standIns/storage';
 
 /** Returns the preview's `services`, and the `fakes` below them. */
@@ -22,6 +24,7 @@ export async function createPreviewServices({databaseName, faults}) {
       ...recorder.services,
       ...storageServices,
       DatePicker,
+      mailComposer: createMailComposer(createPreviewShareLibrary({fileSystem})),
       pdfRenderer: createPreviewPdfRenderer({faults, fileSystem}),
       documentPicker: createDocumentPicker({
         library: pickerLibrary,

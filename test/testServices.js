@@ -1,5 +1,6 @@
 import {createDocumentPicker} from '../src/services/documentPicker';
 import {createFileStorage} from '../src/services/fileStorage';
+import {createMailComposer} from '../src/services/mailComposer';
 import {createPdfRenderer} from '../src/services/pdfRenderer';
 import {createPermissions} from '../src/services/permissions';
 import FakeDatePicker from './fakes/DatePicker';
@@ -11,6 +12,7 @@ import {createFakePermissionLibrary} from './fakes/permissionLibrary';
 import {createFakePickerLibrary} from './fakes/pickerLibrary';
 import {createFakeRecorder} from './fakes/recorder';
 import {createFakeSecureStorage} from './fakes/secureStorage';
+import {createFakeShareLibrary} from './fakes/shareLibrary';
 import {createFakeWakeLock} from './fakes/wakeLock';
 
 /** Returns the app's `services`, and the `fakes` of the libraries and devices below them. */
@@ -24,6 +26,10 @@ export function createTestServices() {
   return {
     fakes: {
       ...recorder.fakes,
+  const shareLibrary = createFakeShareLibrary({fileSystem});
+  return {
+    fakes: {
+      shareLibrary,
       fileSystem,
       htmlToPdf,
       permissionLibrary,
@@ -39,6 +45,7 @@ export function createTestServices() {
       }),
       fileStorage,
       keyValueStorage: createFakeKeyValueStorage(),
+      mailComposer: createMailComposer(shareLibrary),
       pdfRenderer: createPdfRenderer({
         generatePDF: htmlToPdf.generatePDF,
         fileSystem,

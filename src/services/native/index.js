@@ -3,6 +3,7 @@ import {createFileStorage} from '../fileStorage';
 import DatePicker from './DatePicker';
 import {createNativeDocumentPicker} from './documentPicker';
 import {createKeyValueStorage} from './keyValueStorage';
+import {createNativeMailComposer} from './mailComposer';
 import {createNativePdfRenderer} from './pdfRenderer';
 import PdfView from './PdfView';
 import {createNativePermissions} from './permissions';
@@ -18,6 +19,7 @@ export function createNativeServices() {
     documentPicker: createNativeDocumentPicker(fileStorage),
     fileStorage,
     keyValueStorage: createKeyValueStorage(),
+    mailComposer: createNativeMailComposer(),
     pdfRenderer: createNativePdfRenderer(),
     PdfView,
     permissions: createNativePermissions(),
