@@ -2,6 +2,7 @@ import {createDocumentPicker} from '../src/services/documentPicker';
 import {createMailComposer} from '../src/services/mailComposer';
 import {createFakeWakeLock} from '../test/fakes/wakeLock';
 import DatePicker from './standIns/DatePicker';
+import {createPreviewLocalNetwork} from './standIns/localNetwork';
 import {createPreviewPdfRenderer} from './standIns/pdfRenderer';
 import {createPreviewPdfView} from './standIns/PdfView';
 import {createPreviewPermissions} from './standIns/permissions';
@@ -18,9 +19,11 @@ export async function createPreviewServices({databaseName, faults}) {
   });
   const pickerLibrary = createPreviewPickerLibrary({fileSystem});
   const recorder = createPreviewRecorder({faults});
+  const localNetwork = createPreviewLocalNetwork({faults});
   return {
-    fakes: {...recorder.fakes, fileSystem},
+    fakes: {...localNetwork.fakes, ...recorder.fakes, fileSystem},
     services: {
+      ...localNetwork.services,
       ...recorder.services,
       ...storageServices,
       DatePicker,

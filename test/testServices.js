@@ -13,6 +13,8 @@ import {createFakePickerLibrary} from './fakes/pickerLibrary';
 import {createFakeRecorder} from './fakes/recorder';
 import {createFakeSecureStorage} from './fakes/secureStorage';
 import {createFakeShareLibrary} from './fakes/shareLibrary';
+import {createFakeTimecodeNetwork} from './fakes/timecodeNetwork';
+import FakeVideoView from './fakes/VideoView';
 import {createFakeWakeLock} from './fakes/wakeLock';
 
 /** Returns the app's `services`, and the `fakes` of the libraries and devices below them. */
@@ -23,12 +25,12 @@ export function createTestServices() {
   const permissionLibrary = createFakePermissionLibrary();
   const pickerLibrary = createFakePickerLibrary({fileSystem});
   const recorder = createFakeRecorder();
+  const shareLibrary = createFakeShareLibrary({fileSystem});
+  const timecodeNetwork = createFakeTimecodeNetwork();
   return {
     fakes: {
       ...recorder.fakes,
-  const shareLibrary = createFakeShareLibrary({fileSystem});
-  return {
-    fakes: {
+      ...timecodeNetwork.fakes,
       shareLibrary,
       fileSystem,
       htmlToPdf,
@@ -37,6 +39,8 @@ export function createTestServices() {
     },
     services: {
       ...recorder.services,
+      ...timecodeNetwork.services,
+      canPlayRtsp: () => true,
       DatePicker: FakeDatePicker,
       documentPicker: createDocumentPicker({
         library: pickerLibrary,
@@ -56,6 +60,7 @@ export function createTestServices() {
         platform: permissionLibrary.platform,
       }),
       secureStorage: createFakeSecureStorage(),
+      VideoView: FakeVideoView,
       wakeLock: createFakeWakeLock(),
     },
   };

@@ -4,7 +4,11 @@ import TabBar from '../components/common/TabBar';
 import {selectSettings} from '../stores/slices/settings/selectors';
 
 /** Connects the tab bar to the navigator and to the user's menu bar setting. */
-export default function MenuTabBar({state: navigationState, navigation}) {
+export default function MenuTabBar({
+  state: navigationState,
+  descriptors,
+  navigation,
+}) {
   const menuTabs = useSelector(state => selectSettings(state).menuTabs);
   const activeTabName = navigationState.routeNames[navigationState.index];
 
@@ -17,6 +21,10 @@ export default function MenuTabBar({state: navigationState, navigation}) {
     leaveHiddenTab();
   }, [menuTabs]);
 
+  const activeRoute = navigationState.routes[navigationState.index];
+  if (descriptors[activeRoute.key].options.tabBarStyle?.display === 'none') {
+    return null;
+  }
   return (
     <TabBar
       tabNames={menuTabs.filter(name =>

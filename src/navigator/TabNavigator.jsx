@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import useKeepAwake from '../hooks/useKeepAwake';
 import useLayout from '../hooks/useLayout';
+import useMasterConnection from '../hooks/useMasterConnection';
 import {TAB_SCREENS} from './config/routes';
 import MenuTabBar from './MenuTabBar';
 
@@ -12,6 +13,7 @@ const renderTabBar = props => <MenuTabBar {...props} />;
 export default function TabNavigator() {
   const {hasTabRail} = useLayout();
   useKeepAwake();
+  useMasterConnection();
   return (
     <Tab.Navigator
       tabBar={renderTabBar}

@@ -5,13 +5,14 @@ import ProjectHeader from '../ProjectHeader';
 import styles from './style';
 
 /** The frame of every tab: the project header with the day picker, and an optional panel beside it. */
-export default function TabScreen({sidePanel, children}) {
+export default function TabScreen({sidePanel, isFullScreen = false, children}) {
   const {hasTabRail} = useLayout();
+  const edges = ['top', 'right', hasTabRail ? 'bottom' : 'left'];
   return (
-    <Screen edges={['top', 'right', hasTabRail ? 'bottom' : 'left']}>
+    <Screen edges={isFullScreen ? undefined : edges} hasGlow={!isFullScreen}>
       <View style={styles.columns}>
         <View style={styles.main}>
-          <ProjectHeader />
+          {!isFullScreen && <ProjectHeader />}
           {children}
         </View>
         {sidePanel && <View style={styles.sidePanel}>{sidePanel}</View>}
