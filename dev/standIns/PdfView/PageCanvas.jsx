@@ -19,6 +19,7 @@ export default function PageCanvas({page, layout: {scale, width, height}}) {
     const size = {width: viewport.width, height: viewport.height};
     // The visible canvas keeps its previous image until the new one is complete.
     const buffer = Object.assign(document.createElement('canvas'), size);
+    buffer.getContext('2d').textRendering = 'geometricPrecision';
     const renderTask = page.render({canvas: buffer, viewport});
     let isCancelled = false;
 

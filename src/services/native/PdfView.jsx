@@ -44,6 +44,13 @@ export default function PdfView({
     }
   }
 
+  // Loading can report page 1 before it completes.
+  function handlePageChanged(page, pageCount) {
+    if (hasLoaded.current) {
+      onPageChange(page, pageCount);
+    }
+  }
+
   function handleError({message}) {
     onError(message.startsWith('Password required') ? 'locked' : 'unreadable');
   }
@@ -60,7 +67,7 @@ export default function PdfView({
       trustAllCerts={false}
       renderActivityIndicator={renderNothing}
       onLoadComplete={handleLoadComplete}
-      onPageChanged={onPageChange}
+      onPageChanged={handlePageChanged}
       onError={handleError}
       style={styles.pdf}
     />

@@ -9,6 +9,12 @@ const documentsSlice = createSlice({
     addDocument(state, {payload: document}) {
       state[document.id] = document;
     },
+    // The viewer can report a page after its document is deleted.
+    updateDocument(state, {payload: {documentId, changes}}) {
+      if (state[documentId]) {
+        Object.assign(state[documentId], changes);
+      }
+    },
     removeDocument(state, {payload: {documentId}}) {
       delete state[documentId];
     },
@@ -32,5 +38,6 @@ const documentsSlice = createSlice({
   },
 });
 
-export const {addDocument, removeDocument} = documentsSlice.actions;
+export const {addDocument, removeDocument, updateDocument} =
+  documentsSlice.actions;
 export default documentsSlice.reducer;

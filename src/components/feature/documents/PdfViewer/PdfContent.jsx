@@ -48,7 +48,7 @@ export default function PdfContent({
       <EmptyState
         icon={icon}
         title={title}
-        message={`${cause} ${recoveryHint}`.trim()}
+        message={`${cause}\n${recoveryHint}`.trim()}
         action={recoveryAction}
       />
     );

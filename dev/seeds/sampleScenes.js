@@ -1,0 +1,66 @@
+/** An element is a paragraph of action, or `[character, dialogue]`. */
+export const SAMPLE_SCENES = [
+  {
+    number: '9',
+    heading: 'INT. TAXI GARAGE - NIGHT',
+    elements: [
+      'Eleven cabs under strip lights. Rain ticks on the steel roof. MARA (40s) rolls the twelfth in with its engine off and one headlight gone.',
+      'The MECHANIC slides out from under a van, looks at the bumper, and slides back.',
+      ['MECHANIC', 'We closed at ten.'],
+      ['MARA', 'Then nobody saw me come in.'],
+      ['MECHANIC', 'What did you hit?'],
+      ['MARA', 'A bollard.'],
+      ['MECHANIC', 'The bollards round here are yellow. That paint is blue.'],
+      'She takes a rag from his bench and starts on the bumper herself.',
+      ['MARA', 'I need it back on the road by four.'],
+      ['MECHANIC', 'And I need a new knee.'],
+    ],
+  },
+  {
+    number: '10',
+    heading: 'INT. TAXI GARAGE, PIT - LATER',
+    elements: [
+      'Under the cab. A work lamp swings. The Mechanic stops with his hand behind the wheel arch and pulls out a small black box on a magnet.',
+      ['MECHANIC', 'This one of ours?'],
+      ['MARA', 'We can barely afford the meters.'],
+      'A green light blinks on it. They both watch it blink again.',
+      ['MECHANIC', 'I have a hammer.'],
+      ['MARA', 'Which cab has the airport run?'],
+      ['MECHANIC', 'Seven.'],
+      ['MARA', 'Put it on seven.'],
+    ],
+  },
+  {
+    number: '11',
+    heading: 'INT. DISPATCH OFFICE - NIGHT',
+    elements: [
+      'A glass booth over the garage floor. The DISPATCHER works two phones and a crossword. JONAS (20s) sits on the floor below the window, in a wet suit jacket that is not his.',
+      ['DISPATCHER', 'He says he is lost property.'],
+      ['MARA', 'He is a fare. He has not paid yet.'],
+      ['JONAS', 'I offered you the watch.'],
+      ['MARA', "It has another man's name on the back."],
+      'The third phone rings. Nobody knew that it worked.',
+      [
+        'DISPATCHER',
+        'Harbour Cabs. No, twelve is off tonight. Gearbox. Who shall I say was asking?',
+      ],
+      'She listens, hangs up, and fills in a word.',
+      ['DISPATCHER', 'You have about ten minutes. He was very polite.'],
+    ],
+  },
+  {
+    number: '12',
+    heading: 'INT. TAXI GARAGE - CONTINUOUS',
+    elements: [
+      'Mara takes the stairs two at a time. Jonas follows with his shoes in his hand. A plane drags itself over the roof and they have to wait for it to pass.',
+      ['JONAS', 'You could leave me here.'],
+      ['MARA', 'I thought about it on the stairs.'],
+      ['JONAS', 'And?'],
+      ['MARA', 'There were not enough stairs.'],
+      'She gets in and SLAMS the door. The new headlight is whiter than the old one.',
+      ['JONAS', 'The ferry goes at six.'],
+      ['MARA', 'Then sit in the back like a customer.'],
+      'He does. She starts the meter. The shutter climbs on the rain.',
+    ],
+  },
+];
