@@ -1,0 +1,63 @@
+import {InvalidResponseError} from '../../api/client';
+import {CLOUD_FAILURE, CloudError} from '../../domain/delivery/cloudFailure';
+
+export const REQUEST_TIMEOUT_MS = 30_000;
+
+/** @type {Partial<Record<import('../../api/schema').components['schemas']['ErrorCode'], string>>} */
+const FAILURES_BY_CODE = {
+  invalid_credentials: CLOUD_FAILURE.wrongCredentials,
+  invalid_access_token: CLOUD_FAILURE.loginExpired,
+  invalid_refresh_token: CLOUD_FAILURE.loginExpired,
+  too_many_attempts: CLOUD_FAILURE.tooManyAttempts,
+  invalid_path: CLOUD_FAILURE.invalidPath,
+  path_conflict: CLOUD_FAILURE.invalidPath,
+  not_a_pdf: CLOUD_FAILURE.invalidFile,
+  storage_full: CLOUD_FAILURE.serverFull,
+  invalid_request: CLOUD_FAILURE.serverError,
+};
+
+// A reverse proxy sends these statuses without an error code.
+function getFailureOfStatus(status) {
+  if (status === 413) {
+    return CLOUD_FAILURE.fileTooLarge;
+  }
+  return status === 429 || status >= 500
+    ? CLOUD_FAILURE.serverError
+    : CLOUD_FAILURE.unknownServer;
+}
+
+function getFailure(error) {
+  if (error instanceof CloudError) {
+    return error.failure;
+  }
+  if (error instanceof InvalidResponseError) {
+    return CLOUD_FAILURE.unknownServer;
+  }
+  if (!error.response) {
+    return CLOUD_FAILURE.noConnection;
+  }
+  const {data, status} = error.response;
+  return FAILURES_BY_CODE[data?.code] ?? getFailureOfStatus(status);
+}
+
+/**
+ * Resolves as `sendRequest(signal)` does, or rejects with a CloudError. The
+ * `timeout` option of axios is not used, because on iOS it limits only inactivity.
+ */
+export async function runRequest(sendRequest) {
+  const controller = new AbortController();
+  let timeoutId;
+  const timeout = new Promise((_resolve, reject) => {
+    timeoutId = setTimeout(() => {
+      reject(new CloudError(CLOUD_FAILURE.timeout));
+      controller.abort();
+    }, REQUEST_TIMEOUT_MS);
+  });
+  try {
+    return await Promise.race([timeout, sendRequest(controller.signal)]);
+  } catch (error) {
+    throw new CloudError(getFailure(error), {cause: error});
+  } finally {
+    clearTimeout(timeoutId);
+  }
+}

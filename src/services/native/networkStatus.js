@@ -1,0 +1,6 @@
+import NetInfo from '@react-native-community/netinfo';
+import {createNetworkStatus} from '../networkStatus';
+
+export function createNativeNetworkStatus() {
+  return createNetworkStatus(NetInfo);
+}
