@@ -1,6 +1,18 @@
 import {sortTakesByTimecode} from '../takeOrder';
 import {getDurationSeconds} from '../timecode';
 
+/** Returns the user's settings that a report prints. */
+export function buildReportSettings({settings}) {
+  return {
+    mixer: {
+      name: settings.mixerName,
+      phone: settings.mixerPhone,
+      email: settings.mixerEmail,
+    },
+    paperSize: settings.paperSize,
+  };
+}
+
 /** Returns everything that a report prints except its takes. */
 export function buildReportHeader({project, day, settings}) {
   return {
@@ -22,12 +34,7 @@ export function buildReportHeader({project, day, settings}) {
       location: day.location,
       note: day.note,
     },
-    mixer: {
-      name: settings.mixerName,
-      phone: settings.mixerPhone,
-      email: settings.mixerEmail,
-    },
-    paperSize: settings.paperSize,
+    ...buildReportSettings({settings}),
   };
 }
 

@@ -1,8 +1,10 @@
-import {buildReportHeader, buildReportRows} from '../../../domain/report/model';
+import {
+  buildReportHeader,
+  buildReportRows,
+  buildReportSettings,
+} from '../../../domain/report/model';
+import {getChangedKeys} from '../../changes';
 import {selectReportSources} from './selectors';
-
-// The slices, besides `takes`, that a report prints from.
-const SHARED_SLICE_NAMES = ['projects', 'days', 'cast', 'settings'];
 
 function isOutputChanged(buildOutput, previous, next) {
   return (
@@ -42,17 +44,28 @@ export function hasReportChanged(previousState, nextState, dayId) {
   );
 }
 
+/** Returns the days whose report can have changed, so that most actions compare none or one. */
+function getAffectedDayIds(previousState, nextState) {
+  const affectsManyDays =
+    previousState.projects !== nextState.projects ||
+    previousState.cast !== nextState.cast ||
+    isOutputChanged(buildReportSettings, previousState, nextState);
+  return affectsManyDays
+    ? Object.keys(nextState.reports)
+    : ['days', 'takes'].flatMap(name =>
+        getChangedKeys(previousState[name], nextState[name]),
+      );
+}
+
 function findNewlyOutdatedReports(previousState, nextState) {
-  const isSharedSliceChanged = SHARED_SLICE_NAMES.some(
-    name => previousState[name] !== nextState[name],
-  );
-  return Object.values(nextState.reports).filter(
-    ({dayId, isOutdated}) =>
-      !isOutdated &&
-      (isSharedSliceChanged ||
-        previousState.takes[dayId] !== nextState.takes[dayId]) &&
-      hasReportChanged(previousState, nextState, dayId),
-  );
+  return getAffectedDayIds(previousState, nextState)
+    .map(dayId => nextState.reports[dayId])
+    .filter(
+      report =>
+        report &&
+        !report.isOutdated &&
+        hasReportChanged(previousState, nextState, report.dayId),
+    );
 }
 
 /**
