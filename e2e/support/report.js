@@ -1,10 +1,18 @@
 import {expect} from '@playwright/test';
 import {readPdf} from './pdf';
 
-/** Opens the Report preview from the Report tab, and waits for its first page. */
+/** Waits until the viewer has drawn the pages on screen. */
+export async function waitForReportPages({page}) {
+  await expect(page.getByTestId('pdf-page-1')).toBeVisible({timeout: 60_000});
+  await expect(
+    page.locator('[data-testid^=pdf-page][aria-busy=true]'),
+  ).toHaveCount(0);
+}
+
+/** Opens the Report preview from the Report tab, and waits for its pages. */
 export async function openReportPreview(app) {
   await app.pressButton('Generate PDF');
-  await expect(app.getText(/^Page 1 of/)).toBeVisible({timeout: 60_000});
+  await waitForReportPages(app);
 }
 
 /** Resolves the `readPdf` result of the report file that was stored last. */

@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 import EmptyState from '../../components/common/EmptyState';
 import StackScreen from '../../components/common/StackScreen';
 import ReportPages from '../../components/feature/report/ReportPages';
+import ReportShareMenu from '../../components/feature/report/ReportShareMenu';
 import {selectDayById} from '../../stores/slices/days/selectors';
 import {selectTakesByDayId} from '../../stores/slices/takes/selectors';
 import styles from './ReportPreview.style';
@@ -29,7 +30,9 @@ export default function ReportPreviewScreen({navigation, route}) {
   }
 
   return (
-    <StackScreen title={title}>
+    <StackScreen
+      title={title}
+      headerActions={<ReportShareMenu dayId={dayId} />}>
       <View style={styles.pages}>
         <ReportPages dayId={dayId} takeCount={takeCount} />
       </View>

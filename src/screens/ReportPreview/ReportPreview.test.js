@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildState, buildTake} from '../../../test/builders';
 import {getDisplayedReportHtml} from '../../../test/displayedReport';
+import {buildReport} from '../../../test/fileRecordBuilders';
 import {
   advanceTime,
   pressButton,
@@ -111,5 +112,36 @@ describe('an outdated preview', () => {
 
     expect(screen.getByText(/This is the previous one/)).toBeOnTheScreen();
     expect(getDisplayedRows(fakes)).toHaveLength(1);
+  });
+});
+
+describe('the report status on the Report tab', () => {
+  it('is absent before the first report', async () => {
+    await renderDay();
+
+    expect(screen.queryByText(/^Report \w/)).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Report up to date', {}],
+    ['Report delivered', {uploadState: 'uploaded'}],
+    ['Upload failed', {uploadState: 'failed'}],
+    ['Report outdated', {uploadState: 'uploaded', isOutdated: true}],
+  ])('is "%s" for %j', async (expectedText, fields) => {
+    await renderApp({state: buildState({reports: [buildReport(fields)]})});
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('becomes outdated after an edit, as does that of the day list', async () => {
+    await openPreview();
+    await pressButton('Back');
+
+    await pressControl('checkbox', /^Circle take/);
+    await pressButton(/Day 1 · 9 Jan/);
+
+    expect(
+      screen.getAllByText('Report outdated', {includeHiddenElements: true}),
+    ).toHaveLength(2);
   });
 });

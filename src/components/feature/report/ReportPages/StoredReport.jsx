@@ -20,7 +20,7 @@ export default function StoredReport({report, hasFailed, onRegenerate}) {
       )}
       {report.isOutdated && !hasFailed && (
         <Banner
-          message="The day has changed since this PDF."
+          message="This PDF lacks recent edits."
           action={{label: 'Update', onPress: onRegenerate}}
         />
       )}

@@ -2,13 +2,29 @@ import {useSelector} from 'react-redux';
 import {selectReportByDayId} from '../../../../stores/slices/reports/selectors';
 import StatusLine from '../../../common/StatusLine';
 
+const OUTDATED_STATUS = {
+  label: 'Report outdated',
+  dotColor: 'warning',
+  color: 'warning',
+};
+
+const STATUS_BY_UPLOAD_STATE = {
+  none: {
+    label: 'Report up to date',
+    dotColor: 'success',
+    color: 'textSecondary',
+  },
+  uploading: {label: 'Report uploading', dotColor: 'info', color: 'info'},
+  uploaded: {
+    label: 'Report delivered',
+    dotColor: 'success',
+    color: 'successText',
+  },
+  failed: {label: 'Upload failed', dotColor: 'error', color: 'error'},
+};
+
 function getStatusProps({isOutdated, uploadState}) {
-  if (isOutdated) {
-    return {label: 'Report outdated', dotColor: 'warning', color: 'warning'};
-  }
-  return uploadState === 'uploaded'
-    ? {label: 'Report delivered', dotColor: 'success', color: 'successText'}
-    : {label: 'Report up to date', dotColor: 'success', color: 'textSecondary'};
+  return isOutdated ? OUTDATED_STATUS : STATUS_BY_UPLOAD_STATE[uploadState];
 }
 
 /** The state of a day's report in one line. Renders nothing before the first report. */

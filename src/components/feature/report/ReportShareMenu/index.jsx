@@ -1,0 +1,25 @@
+import useDisclosure from '../../../../hooks/useDisclosure';
+import useReportExport from '../../../../hooks/useReportExport';
+import IconButton from '../../../common/IconButton';
+import MenuSheet from '../../../common/MenuSheet';
+
+/** The header's share button and its menu. */
+export default function ReportShareMenu({dayId}) {
+  const items = useReportExport(dayId);
+  const menu = useDisclosure();
+  return (
+    <>
+      <IconButton
+        icon="share-variant-outline"
+        label="Share"
+        onPress={menu.open}
+      />
+      <MenuSheet
+        isVisible={menu.isVisible}
+        title="Share the report"
+        items={items}
+        onClose={menu.close}
+      />
+    </>
+  );
+}
