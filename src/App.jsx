@@ -2,9 +2,9 @@ import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import {PersistGate} from 'redux-persist/integration/react';
 import ErrorBoundary from './components/common/ErrorBoundary';
 import ToastHost from './components/common/ToastHost';
+import StorageGate from './components/feature/storage/StorageGate';
 import {ServicesContext} from './context/ServicesContext';
 import AppNavigator from './navigator/AppNavigator';
 import getAppStore from './stores/getAppStore';
@@ -23,10 +23,10 @@ export default function App({services}) {
           <GestureHandlerRootView>
             <SafeAreaProvider>
               <StatusBar barStyle="light-content" />
-              <PersistGate persistor={persistor}>
+              <StorageGate persistor={persistor}>
                 <AppNavigator />
                 <ToastHost />
-              </PersistGate>
+              </StorageGate>
             </SafeAreaProvider>
           </GestureHandlerRootView>
         </Provider>

@@ -43,17 +43,23 @@ function createTermMatcher(term, cast) {
     (castMemberIds.size > 0 && take.tracks.some(hasCastMember));
 }
 
-/** Returns the takes that pass the filters and match every word of `query`. Only armed tracks count. */
-export function searchTakes(
-  takes,
+/**
+ * Returns a function that keeps the takes that pass the filters and match every word of `query`.
+ * Only armed tracks count. The cast is searched once, for any number of days.
+ */
+export function createTakeSearch(
   cast,
   {query, isCircledOnly = false, isWildOnly = false},
 ) {
-  const terms = normalizeSearchText(query).split(/\s+/).filter(Boolean);
-  return terms.reduce(
-    (matches, term) => matches.filter(createTermMatcher(term, cast)),
-    takes.filter(
-      take => (take.circled || !isCircledOnly) && (take.wild || !isWildOnly),
-    ),
-  );
+  const termMatchers = normalizeSearchText(query)
+    .split(/\s+/)
+    .filter(Boolean)
+    .map(term => createTermMatcher(term, cast));
+  return takes =>
+    termMatchers.reduce(
+      (matches, matchesTerm) => matches.filter(matchesTerm),
+      takes.filter(
+        take => (take.circled || !isCircledOnly) && (take.wild || !isWildOnly),
+      ),
+    );
 }

@@ -1,5 +1,5 @@
 import {buildCastMember, buildTake, buildTracks} from '../../test/builders';
-import {searchTakes} from './takeSearch';
+import {createTakeSearch} from './takeSearch';
 
 const CAST = [
   buildCastMember({id: 'mara', character: 'Mara', name: 'Inés Okafor'}),
@@ -31,11 +31,11 @@ it.each([
   ['character', 'mara'],
   ['actor without the accent', 'ines'],
 ])('finds a take by %s', (_field, query) => {
-  expect(searchTakes(TAKES, CAST, {query})).toEqual([TARGET]);
+  expect(createTakeSearch(CAST, {query})(TAKES)).toEqual([TARGET]);
 });
 
 it.each(['isCircledOnly', 'isWildOnly'])('filters by %s', filter => {
-  expect(searchTakes(TAKES, CAST, {query: '', [filter]: true})).toEqual([
+  expect(createTakeSearch(CAST, {query: '', [filter]: true})(TAKES)).toEqual([
     TARGET,
   ]);
 });

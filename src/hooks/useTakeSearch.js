@@ -1,7 +1,7 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
-import {searchTakes} from '../domain/takeSearch';
+import {createTakeSearch} from '../domain/takeSearch';
 import {EMPTY_LIST} from '../stores/emptyList';
 import {selectAllCast} from '../stores/slices/cast/selectors';
 import {
@@ -37,7 +37,9 @@ export default function useTakeSearch(day) {
 
   // Memoized for each day, so that editing a result searches that day only.
   const searchDay = useMemo(
-    () => weakMapMemoize(takes => searchTakes(takes, cast, appliedCriteria)),
+    () =>
+      appliedCriteria &&
+      weakMapMemoize(createTakeSearch(cast, appliedCriteria)),
     [cast, appliedCriteria],
   );
   const results = useMemo(

@@ -1,11 +1,16 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, original} from '@reduxjs/toolkit';
 import {addDay, removeDay, removeProject} from '../../actions';
 import {getProjectDays} from './selectors';
 
-function markCurrentDay(state, currentDay) {
-  for (const day of getProjectDays(state, currentDay.projectId)) {
-    day.isCurrent = day.id === currentDay.id;
+// Searches the original state, because a search of the draft creates a proxy for each day.
+function markCurrentDay(state, {id, projectId}) {
+  const previousDay = Object.values(original(state)).find(
+    day => day.isCurrent && day.projectId === projectId && day.id !== id,
+  );
+  if (previousDay) {
+    state[previousDay.id].isCurrent = false;
   }
+  state[id].isCurrent = true;
 }
 
 /** State: `{[dayId]: ShootDay}`. A project with days has exactly one current day. */
