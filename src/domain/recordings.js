@@ -1,5 +1,6 @@
 import {createTrack, FILE_NAME_SOURCE} from './records';
 import {getTimecodeAt} from './runningTimecode';
+import {getDurationSeconds, formatTimecode} from './timecode';
 
 // A recording is `{sessionId, number, frameRate, startFrameIndex, endFrameIndex,
 // armedTracks, fileName}`, as the bridge reports it.
@@ -23,6 +24,13 @@ function convertTimecode(recording, frameIndex, frameRate) {
 
 export function getEndTimecode(recording, frameRate) {
   return convertTimecode(recording, recording.endFrameIndex, frameRate);
+}
+
+/** Returns the whole seconds from the start of `recording` to `frameIndex`. */
+export function getElapsedSeconds({startFrameIndex, frameRate}, frameIndex) {
+  const startTc = formatTimecode(startFrameIndex, frameRate);
+  const endTc = formatTimecode(frameIndex, frameRate);
+  return Math.floor(getDurationSeconds(startTc, endTc, frameRate));
 }
 
 /** An armed track that `tracks` lacks is added without a name. */

@@ -1,13 +1,18 @@
 import {useDispatch, useSelector, useStore} from 'react-redux';
 import {MAX_TAKES_PER_DAY} from '../constants/limits';
-import {formatNumber} from '../domain/formats';
+import {formatNumber, formatTakeLabel} from '../domain/formats';
 import {getNextUnusedSlate} from '../domain/takeNumbering';
+import {selectProjectById} from '../stores/slices/projects/selectors';
+import {selectRollingTake} from '../stores/slices/recorder/selectors';
+import {relabelTake} from '../stores/slices/recorder/thunks';
+import {updateTake} from '../stores/slices/takes';
 import {
   selectDaySummary,
   selectNewestTake,
   selectTakesByDayId,
 } from '../stores/slices/takes/selectors';
 import {logTake} from '../stores/slices/takes/thunks';
+import {readStartTimecode} from '../stores/slices/timecode/thunks';
 import {selectHasPendingTrackChange} from '../stores/slices/trackTemplates/selectors';
 import {copyTracksToTemplate} from '../stores/slices/trackTemplates/thunks';
 import useDisclosure from './useDisclosure';
@@ -15,19 +20,59 @@ import useToast from './useToast';
 
 export const DAY_FULL_MESSAGE = `A day holds up to ${formatNumber(MAX_TAKES_PER_DAY)} takes. Add another day to carry on.`;
 
-/** The commands that add a take to `day`. `onTakeLogged` receives each new take. */
+/**
+ * The commands that add a take to `day`, or relabel the take that is being
+ * recorded. `onTakeLogged` receives the take in both cases.
+ */
 export default function useTakeLogging(day, onTakeLogged) {
+  const {id: dayId, projectId} = day;
   const store = useStore();
   const dispatch = useDispatch();
   const showToast = useToast();
   const {takeCount, nextLabel} = useSelector(state =>
-    selectDaySummary(state, day.id),
+    selectDaySummary(state, dayId),
   );
+  const hasRollingTake = useSelector(
+    state => selectRollingTake(state, dayId) !== undefined,
+  );
+  // The subject is a request.
+  const scenePrompt = useDisclosure();
   // The subject is `{request, editedTake}`.
   const trackPrompt = useDisclosure();
 
-  function completeRequest(request) {
-    const take = dispatch(logTake(request));
+  /** Captures the moment of the tap, since a prompt can stay open for long. */
+  function createRequest() {
+    const state = store.getState();
+    const {frameRate} = selectProjectById(state, projectId);
+    const rollingTake = selectRollingTake(state, dayId);
+    const otherTakes = selectTakesByDayId(state, dayId).filter(
+      take => take !== rollingTake,
+    );
+    return {
+      startTc: dispatch(readStartTimecode(frameRate)),
+      rollingTake,
+      otherTakes,
+      // The next slate or scene follows the last of these.
+      takes: rollingTake ? [...otherTakes, rollingTake] : otherTakes,
+    };
+  }
+
+  function relabelRollingTake(rollingTake, setup) {
+    const {id: takeId, scene, slate, take} = rollingTake;
+    const label = dispatch(relabelTake(rollingTake, setup));
+    showToast({
+      message: `This take is now ${formatTakeLabel(label)}`,
+      action: {
+        label: 'Undo',
+        onPress: () =>
+          dispatch(updateTake({dayId, takeId, changes: {scene, slate, take}})),
+      },
+    });
+    onTakeLogged(rollingTake);
+  }
+
+  function addTake({setup, startTc}) {
+    const take = dispatch(logTake({dayId, setup, fields: {startTc}}));
     if (take) {
       onTakeLogged(take);
     } else {
@@ -35,41 +80,56 @@ export default function useTakeLogging(day, onTakeLogged) {
     }
   }
 
-  function logSetup(setup) {
-    const request = {dayId: day.id, setup};
-    const newestTake = selectNewestTake(store.getState(), day.id);
-    if (
-      selectHasPendingTrackChange(store.getState(), day.projectId, newestTake)
+  // The recorder can start or stop while a prompt is open.
+  function submitRequest(request, {isTrackChangeDecided = false} = {}) {
+    const state = store.getState();
+    const rollingTake = request.rollingTake ?? selectRollingTake(state, dayId);
+    const newestTake = selectNewestTake(state, dayId);
+
+    if (rollingTake && request.setup) {
+      relabelRollingTake(rollingTake, request.setup);
+    } else if (rollingTake && !request.rollingTake) {
+      // The recorder has logged the requested take in the meantime.
+      onTakeLogged(rollingTake);
+    } else if (
+      !isTrackChangeDecided &&
+      selectHasPendingTrackChange(state, projectId, newestTake)
     ) {
       trackPrompt.openWith({request, editedTake: newestTake});
     } else {
-      completeRequest(request);
+      addTake(request);
     }
   }
 
   function logNextSlate() {
-    const takes = selectTakesByDayId(store.getState(), day.id);
-    logSetup({scene: nextLabel.scene, slate: getNextUnusedSlate(takes)});
+    const request = createRequest();
+    const {takes} = request;
+    const setup = {scene: takes.at(-1).scene, slate: getNextUnusedSlate(takes)};
+    submitRequest({...request, setup});
+  }
+
+  function submitAfterTrackPrompt() {
+    submitRequest(trackPrompt.subject.request, {isTrackChangeDecided: true});
   }
 
   function keepEditedTracks() {
     dispatch(
-      copyTracksToTemplate(
-        day.projectId,
-        trackPrompt.subject.editedTake.tracks,
-      ),
+      copyTracksToTemplate(projectId, trackPrompt.subject.editedTake.tracks),
     );
-    completeRequest(trackPrompt.subject.request);
+    submitAfterTrackPrompt();
   }
 
   return {
     hasTakes: takeCount > 0,
+    hasRollingTake,
     nextLabel,
+    scenePrompt,
     trackPrompt,
-    logNextTake: () => logSetup(undefined),
+    logNextTake: () => submitRequest(createRequest()),
     logNextSlate,
-    logSetup,
+    openScenePrompt: () => scenePrompt.openWith(createRequest()),
+    logNextScene: setup => submitRequest({...scenePrompt.subject, setup}),
     keepEditedTracks,
-    revertToTemplate: () => completeRequest(trackPrompt.subject.request),
+    revertToTemplate: submitAfterTrackPrompt,
   };
 }

@@ -30,13 +30,13 @@ const DISCONNECTED_STATUS = {
   recorder: null,
   // The LINK_FAILURE of the last `connect`.
   failure: null,
-  // {isScanning, bridges, failure}
-  scan: null,
 };
 
 export const INITIAL_STATUS = {
   ...DISCONNECTED_STATUS,
   bluetooth: BLUETOOTH.unknown,
+  // {isScanning, bridges, failure}
+  scan: null,
 };
 
 /**
@@ -68,6 +68,7 @@ export function createRecorderLink(createBleManager) {
         connectedAtMs: status.connectedAtMs ?? Date.now(),
         recorder,
       });
+      scanner.clearScan();
     } else if (JSON.stringify(recorder) !== JSON.stringify(status.recorder)) {
       updateStatus({recorder});
     }
@@ -137,7 +138,7 @@ export function createRecorderLink(createBleManager) {
       scanner.startDiscovery(bleManager);
       attemptConnection();
     } else if (status.bluetooth !== BLUETOOTH.unknown) {
-      scanner.stopScan();
+      scanner.clearScan();
       handleFailure(null);
     }
   }
@@ -158,7 +159,6 @@ export function createRecorderLink(createBleManager) {
 
   function resetLink(changes) {
     clearTimeout(lostTimer);
-    scanner.stopScan();
     closeConnection();
     updateStatus({...DISCONNECTED_STATUS, ...changes});
   }
@@ -171,12 +171,14 @@ export function createRecorderLink(createBleManager) {
     /** The listener receives each new status, shaped as INITIAL_STATUS. */
     onStatus: statusEmitter.subscribe,
 
-    /** Ends any connection, and lists the bridges in range in `status.scan`. */
+    /** Lists the bridges in range in `status.scan`. */
     scan() {
-      resetLink();
+      updateStatus({failure: null});
       scanner.requestScan();
       startBluetooth();
     },
+
+    cancelScan: scanner.clearScan,
 
     /** Makes one attempt, or with `isAutomatic` retries until `disconnect`, as after a link loss. */
     connect({id, name}, {isAutomatic = false} = {}) {
@@ -185,12 +187,11 @@ export function createRecorderLink(createBleManager) {
       resetLink({
         connection: CONNECTION.connecting,
         bridge: {id, name},
-        scan: status.scan,
       });
       startBluetooth();
     },
 
-    /** Ends the connection, the retries and the scan. */
+    /** Ends the connection and the retries. */
     disconnect: () => resetLink(),
 
     /** Resolves a COMMAND_RESULT. Rejects with RangeError for an invalid command. */

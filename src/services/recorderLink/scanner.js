@@ -7,9 +7,9 @@ const MAX_BRIDGE_COUNT = 50;
 // BleErrorCode.LocationServicesDisabled, up to Android 11.
 const LOCATION_OFF_ERROR_CODE = 601;
 
-/** `onChange` receives `{isScanning, bridges, failure}`. A bridge is `{id, name, rssi}`. */
+/** `onChange` receives `{isScanning, bridges, failure}` or null. A bridge is `{id, name, rssi}`. */
 export function createScanner(onChange) {
-  let scan;
+  let scan = null;
   let scanTimer;
   let scanningManager = null;
 
@@ -72,5 +72,11 @@ export function createScanner(onChange) {
     },
 
     stopScan,
+
+    clearScan() {
+      stopScan();
+      scan = null;
+      onChange(scan);
+    },
   };
 }

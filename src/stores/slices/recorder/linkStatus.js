@@ -1,3 +1,4 @@
+import {CONNECTION} from '../../../constants/recorder';
 import {updateSettings} from '../settings';
 import {selectSettings} from '../settings/selectors';
 import {logRecorderState} from './autoLog';
@@ -17,6 +18,12 @@ export const applyLinkStatus = status => (dispatch, getState) => {
   const previousSessionId = getState().recorder.sessionId;
   const {bridge, recorder} = status;
   dispatch(setLinkStatus(status));
+  if (
+    previousStatus.connection === CONNECTION.reconnecting &&
+    status.connection === CONNECTION.lost
+  ) {
+    dispatch(warnOfMissedRecordings(NOTICE.linkLost));
+  }
   if (!recorder || recorder === previousStatus.recorder) {
     return;
   }

@@ -1,11 +1,11 @@
 import {BLUETOOTH, TRANSPORT} from '../../../constants/recorder';
 import {getRecordingId} from '../../../domain/recordings';
-import {selectSettings} from '../settings/selectors';
 import {selectTakesByDayId} from '../takes/selectors';
 
 export const selectLinkStatus = state => state.recorder.linkStatus;
 
-export const selectRecorderNotices = state => state.recorder.notices;
+export const selectNewestNotice = state =>
+  Object.values(state.recorder.notices).at(-1);
 
 /** Android's Bluetooth state does not include the permission. */
 export const selectBluetoothState = state =>
@@ -23,12 +23,12 @@ export function selectTakeOfRecording(state, dayId, recording) {
   );
 }
 
-/** The take of the recording in progress, or undefined. */
-export const selectRollingTake = state =>
+/** The day's take of the recording in progress, or undefined. */
+export const selectRollingTake = (state, dayId) =>
   selectIsRecording(state)
     ? selectTakeOfRecording(
         state,
-        selectSettings(state).lastRecording?.dayId,
+        dayId,
         selectLinkStatus(state).recorder.recording,
       )
     : undefined;

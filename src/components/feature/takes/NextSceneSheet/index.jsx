@@ -15,7 +15,7 @@ import {LABEL_INPUT_PROPS} from '../labelInputProps';
 
 const getSceneError = scene => (scene.trim() === '' ? 'Type a scene.' : null);
 
-function SceneFields({takes}) {
+function SceneFields({takes, otherTakes}) {
   const {setValue} = useFormContext();
   const setup = useWatch();
   const sceneOptions = listScenes(takes).map(scene => ({
@@ -34,7 +34,7 @@ function SceneFields({takes}) {
         <FormTextField name="slate" label="Slate" {...LABEL_INPUT_PROPS} />
       </Columns>
       <Text variant="small" color="textSecondary" numberOfLines={2}>
-        Starts at {formatTakeLabel(getNextLabel(takes, setup))}
+        Starts at {formatTakeLabel(getNextLabel(otherTakes, setup))}
       </Text>
       {sceneOptions.length > 0 && (
         <ChipGroup
@@ -48,8 +48,17 @@ function SceneFields({takes}) {
   );
 }
 
-/** `takes` is the day, with at least one take. `onSubmit` receives `{scene, slate}`. */
-export default function NextSceneSheet({isVisible, takes, onSubmit, onClose}) {
+/**
+ * `takes` is the day, with at least one take. `otherTakes` omits the rolling take,
+ * which is about to be relabelled. `onSubmit` receives `{scene, slate}`.
+ */
+export default function NextSceneSheet({
+  isVisible,
+  takes,
+  otherTakes,
+  onSubmit,
+  onClose,
+}) {
   return (
     <FormSheet
       isVisible={isVisible}
@@ -63,7 +72,7 @@ export default function NextSceneSheet({isVisible, takes, onSubmit, onClose}) {
         onSubmit({scene: scene.trim(), slate: slate.trim()})
       }
       onClose={onClose}>
-      <SceneFields takes={takes} />
+      <SceneFields takes={takes} otherTakes={otherTakes} />
     </FormSheet>
   );
 }

@@ -1,11 +1,8 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {useStore} from 'react-redux';
 import {formatTakeLabel} from '../../../../domain/formats';
-import useDisclosure from '../../../../hooks/useDisclosure';
 import useLayout from '../../../../hooks/useLayout';
 import useTakeLogging from '../../../../hooks/useTakeLogging';
-import {selectTakesByDayId} from '../../../../stores/slices/takes/selectors';
 import Button from '../../../common/Button';
 import NextSceneSheet from '../NextSceneSheet';
 import TrackChangeSheet from '../TrackChangeSheet';
@@ -13,12 +10,10 @@ import styles from './style';
 
 /** Next scene, Next slate and New take. */
 function TakeLogButtons({day, onTakeLogged}) {
-  const store = useStore();
   const {isShort} = useLayout();
   const logging = useTakeLogging(day, onTakeLogged);
-  const {hasTakes, trackPrompt} = logging;
-  // The subject is the day's takes.
-  const sceneSheet = useDisclosure();
+  const {hasTakes, scenePrompt, trackPrompt} = logging;
+  const relabelDetail = logging.hasRollingTake ? 'this take' : undefined;
   const secondaryStyle = !isShort && styles.secondaryButton;
 
   return (
@@ -27,13 +22,13 @@ function TakeLogButtons({day, onTakeLogged}) {
         <>
           <Button
             label="Next scene"
+            detail={relabelDetail}
             style={secondaryStyle}
-            onPress={() =>
-              sceneSheet.openWith(selectTakesByDayId(store.getState(), day.id))
-            }
+            onPress={logging.openScenePrompt}
           />
           <Button
             label="Next slate"
+            detail={relabelDetail}
             style={secondaryStyle}
             onPress={logging.logNextSlate}
           />
@@ -47,12 +42,13 @@ function TakeLogButtons({day, onTakeLogged}) {
         style={!isShort && styles.primaryButton}
         onPress={logging.logNextTake}
       />
-      {sceneSheet.subject && (
+      {scenePrompt.subject && (
         <NextSceneSheet
-          isVisible={sceneSheet.isVisible}
-          takes={sceneSheet.subject}
-          onSubmit={logging.logSetup}
-          onClose={sceneSheet.close}
+          isVisible={scenePrompt.isVisible}
+          takes={scenePrompt.subject.takes}
+          otherTakes={scenePrompt.subject.otherTakes}
+          onSubmit={logging.logNextScene}
+          onClose={scenePrompt.close}
         />
       )}
       {trackPrompt.subject && (
