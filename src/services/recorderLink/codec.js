@@ -187,6 +187,7 @@ export function hasUnsupportedVersion(packet) {
 }
 
 function removeChecksum(bytes) {
+  checkRange(bytes.length, CHECKSUM_BYTES, Infinity);
   const body = bytes.subarray(0, -CHECKSUM_BYTES);
   const checksum = bytes.readUInt32LE(body.length);
   if (checksum !== crc32(body)) {

@@ -1,0 +1,298 @@
+import {Buffer} from 'buffer';
+import fc from 'fast-check';
+import {buildTracks, DAY_ID} from '../../../../test/builders';
+import {advanceTime, setAppState} from '../../../../test/interactions';
+import {
+  buildEarlierTake,
+  openConnectedStore,
+} from '../../../../test/recorderScenario';
+import {removeTake} from '../takes';
+import {logTake} from '../takes/thunks';
+import {disconnectBridge} from './thunks';
+
+function recordTake(bridge) {
+  bridge.startRecording();
+  bridge.stopTransport();
+}
+
+describe('a recording', () => {
+  it('adds the next take with the reported file name and start timecode', async () => {
+    const {bridge, getTakes} = await openConnectedStore({
+      takes: [buildEarlierTake({take: 3})],
+    });
+    bridge.startRecording();
+
+    expect(getTakes()[1]).toMatchObject({
+      scene: '12',
+      slate: 'A',
+      take: 4,
+      fileName: 'NR12_T026.WAV',
+      fileNameSource: 'recorder',
+      startTc: '14:32:00:00',
+      endTc: null,
+    });
+  });
+
+  it('sets the armed tracks, also those outside the template', async () => {
+    const {bridge, getTakes} = await openConnectedStore();
+    bridge.updateState({armedTracks: [2, 5]});
+    bridge.startRecording();
+
+    expect(getTakes()[0].tracks).toMatchObject([
+      {index: 1, name: 'Boom', armed: false},
+      {index: 2, name: 'Lav 1', armed: true},
+      {index: 5, name: '', armed: true},
+    ]);
+  });
+
+  it('sets the end timecode at stop', async () => {
+    const {bridge, getTakes} = await openConnectedStore();
+    bridge.startRecording();
+    await advanceTime(2400);
+    bridge.stopTransport();
+
+    expect(getTakes()).toMatchObject([{endTc: '14:32:02:10'}]);
+  });
+
+  it('converts its timecodes to the frame rate of the project', async () => {
+    const {bridge, getTakes} = await openConnectedStore();
+    bridge.updateState({frameRate: '30'});
+    await advanceTime(990);
+    recordTake(bridge);
+
+    expect(getTakes()).toMatchObject([
+      {startTc: '14:32:00:24', endTc: '14:32:00:24'},
+    ]);
+  });
+
+  it('keeps a track change made on the previous take', async () => {
+    const {bridge, getTakes} = await openConnectedStore({
+      takes: [
+        buildEarlierTake({
+          tracks: buildTracks('Boom', 'Plant'),
+          areTracksEdited: true,
+        }),
+      ],
+    });
+    bridge.startRecording();
+
+    expect(getTakes()[1].tracks[1].name).toBe('Plant');
+  });
+
+  it('fills the newest take if it was made during the connection', async () => {
+    const {bridge, store, getTakes} = await openConnectedStore();
+    store.dispatch(
+      logTake({
+        dayId: DAY_ID,
+        fields: {note: 'Pickup', startTc: '14:32:00:00'},
+      }),
+    );
+    await advanceTime(1000);
+    bridge.startRecording();
+
+    expect(getTakes()).toMatchObject([
+      {note: 'Pickup', startTc: '14:32:01:00', fileName: 'NR12_T026.WAV'},
+    ]);
+  });
+
+  it('does not fill a take that has a recording', async () => {
+    const {bridge, getTakes} = await openConnectedStore();
+    recordTake(bridge);
+    recordTake(bridge);
+
+    expect(getTakes()).toMatchObject([
+      {fileName: 'NR12_T026.WAV'},
+      {fileName: 'NR12_T027.WAV'},
+    ]);
+  });
+
+  it('does not restore its take after the user deleted it', async () => {
+    const {bridge, store, getTakes} = await openConnectedStore();
+    bridge.startRecording();
+    store.dispatch(removeTake({dayId: DAY_ID, takeId: getTakes()[0].id}));
+    bridge.stopTransport();
+
+    expect(getTakes()).toEqual([]);
+  });
+
+  it('adds no take with automatic logging off', async () => {
+    const {bridge, getTakes} = await openConnectedStore({
+      settings: {isAutoLogEnabled: false},
+    });
+    recordTake(bridge);
+
+    expect(getTakes()).toEqual([]);
+  });
+
+  it('is stored without a timer', async () => {
+    const {bridge, keyValueStorage} = await openConnectedStore();
+    bridge.startRecording();
+    await new Promise(jest.requireActual('node:timers').setImmediate);
+
+    expect([...keyValueStorage.rows.values()].join()).toContain(
+      'NR12_T026.WAV',
+    );
+  });
+});
+
+it('adds no take for playback', async () => {
+  const {bridge, getTakes} = await openConnectedStore();
+  bridge.startPlayback();
+  bridge.stopTransport();
+
+  expect(getTakes()).toEqual([]);
+});
+
+it('logs one take for each recording among malformed packets', async () => {
+  const {bridge, getTakes} = await openConnectedStore();
+  const malformedPacket = fc
+    .tuple(
+      fc.constantFrom(0x11, 0x12, 0x13, 0x21),
+      fc.nat(255),
+      fc.constantFrom(0x00, 0x01, 0x02, 0x12),
+      fc.uint8Array({minLength: 17, maxLength: 17}),
+      fc.nat(20),
+    )
+    .map(([firstByte, sequence, fragmentByte, body, byteCount]) =>
+      Buffer.from(
+        [firstByte, sequence, fragmentByte, ...body].slice(0, byteCount),
+      ),
+    );
+
+  fc.assert(
+    fc.property(fc.array(malformedPacket, {size: 'medium'}), packets => {
+      const takeCount = getTakes().length;
+      packets.forEach(bridge.sendPacket);
+      recordTake(bridge);
+
+      expect(getTakes()).toHaveLength(takeCount + 1);
+    }),
+  );
+});
+
+describe('after a link loss', () => {
+  it('adds no duplicate in mid-take', async () => {
+    const {bridge, getTakes, getNotice, setInRange} =
+      await openConnectedStore();
+    bridge.startRecording();
+    await setInRange(false);
+    await advanceTime(8000);
+    await setInRange(true);
+
+    expect(getTakes()).toHaveLength(1);
+    expect(getNotice()).toBeUndefined();
+  });
+
+  it('sets the reported end timecode of a take that ended meanwhile', async () => {
+    const {bridge, getTakes, setInRange} = await openConnectedStore();
+    bridge.startRecording();
+    await setInRange(false);
+    await advanceTime(8000);
+    bridge.stopTransport();
+    await advanceTime(8000);
+    await setInRange(true);
+
+    expect(getTakes()).toMatchObject([{endTc: '14:32:08:00'}]);
+  });
+
+  describe('that lasts 8 s', () => {
+    let scenario;
+
+    beforeEach(async () => {
+      scenario = await openConnectedStore();
+      await scenario.setInRange(false);
+      await advanceTime(8000);
+    });
+
+    it('logs a single recording made meanwhile', async () => {
+      recordTake(scenario.bridge);
+      await scenario.setInRange(true);
+
+      expect(scenario.getTakes()).toMatchObject([{startTc: '14:32:08:00'}]);
+    });
+
+    it('fills the take that the user added meanwhile', async () => {
+      scenario.bridge.startRecording();
+      scenario.store.dispatch(logTake({dayId: DAY_ID}));
+      await advanceTime(1000);
+      await scenario.setInRange(true);
+
+      expect(scenario.getTakes()).toMatchObject([{fileName: 'NR12_T026.WAV'}]);
+    });
+
+    it('reports the number of missed recordings', async () => {
+      recordTake(scenario.bridge);
+      recordTake(scenario.bridge);
+      await scenario.setInRange(true);
+
+      expect(scenario.getNotice()).toEqual({
+        kind: 'missedRecordings',
+        recordingCount: 2,
+      });
+    });
+
+    it('warns when the bridge restarted', async () => {
+      scenario.bridge.startNewSession();
+      await scenario.setInRange(true);
+
+      expect(scenario.getNotice()).toEqual({kind: 'bridgeRestarted'});
+    });
+  });
+});
+
+describe('on return to the foreground', () => {
+  it('warns if the link was lost', async () => {
+    const {getNotice, setInRange} = await openConnectedStore();
+    await setAppState('background');
+    await setInRange(false);
+    await setAppState('active');
+
+    expect(getNotice()).toEqual({kind: 'linkLost'});
+  });
+
+  it('does not warn if the link stayed connected', async () => {
+    const {bridge, getNotice} = await openConnectedStore();
+    await setAppState('background');
+    recordTake(bridge);
+    await setAppState('active');
+
+    expect(getNotice()).toBeUndefined();
+  });
+});
+
+describe('after a restart', () => {
+  it('reconnects to the last bridge', async () => {
+    const {restartStore} = await openConnectedStore();
+    const {recorderLink} = await restartStore();
+
+    expect(recorderLink.getStatus().connection).toBe('connected');
+  });
+
+  it('does not reconnect to a bridge that the user disconnected', async () => {
+    const {store, restartStore} = await openConnectedStore();
+    store.dispatch(disconnectBridge());
+    await advanceTime(0);
+    const {recorderLink} = await restartStore();
+
+    expect(recorderLink.getStatus().connection).toBe('disconnected');
+  });
+
+  it('completes the rolling take without a duplicate', async () => {
+    const {bridge, restartStore} = await openConnectedStore();
+    bridge.startRecording();
+    await advanceTime(1000);
+    const {getTakes} = await restartStore();
+    bridge.stopTransport();
+
+    expect(getTakes()).toMatchObject([
+      {startTc: '14:32:00:00', endTc: '14:32:01:00'},
+    ]);
+  });
+
+  it('reports a recording made while the app was closed', async () => {
+    const {bridge, restartStore} = await openConnectedStore();
+    const {getNotice} = await restartStore(() => recordTake(bridge));
+
+    expect(getNotice()).toEqual({kind: 'missedRecordings', recordingCount: 1});
+  });
+});
