@@ -1,9 +1,15 @@
 import AbbreviationsScreen from '../../screens/Abbreviations/Abbreviations.screen';
 import CastScreen from '../../screens/Cast/Cast.screen';
+import CloudAccountScreen from '../../screens/CloudAccount/CloudAccount.screen';
 import DaysScreen from '../../screens/Days/Days.screen';
+import DocumentsScreen from '../../screens/Documents/Documents.screen';
+import DocumentViewerScreen from '../../screens/DocumentViewer/DocumentViewer.screen';
+import MenuBarScreen from '../../screens/MenuBar/MenuBar.screen';
 import ProjectFieldsScreen from '../../screens/ProjectFields/ProjectFields.screen';
 import ProjectsScreen from '../../screens/Projects/Projects.screen';
 import ProjectSettingsScreen from '../../screens/ProjectSettings/ProjectSettings.screen';
+import RecorderScreen from '../../screens/Recorder/Recorder.screen';
+import RecorderSettingsScreen from '../../screens/RecorderSettings/RecorderSettings.screen';
 import ReportScreen from '../../screens/Report/Report.screen';
 import ReportDetailsScreen from '../../screens/ReportDetails/ReportDetails.screen';
 import ReportPreviewScreen from '../../screens/ReportPreview/ReportPreview.screen';
@@ -17,10 +23,14 @@ import ROUTES from './routeNames';
 export const STACK_SCREENS = {
   [ROUTES.Abbreviations]: AbbreviationsScreen,
   [ROUTES.Cast]: CastScreen,
+  [ROUTES.CloudAccount]: CloudAccountScreen,
   [ROUTES.Days]: DaysScreen,
+  [ROUTES.DocumentViewer]: DocumentViewerScreen,
+  [ROUTES.MenuBar]: MenuBarScreen,
   [ROUTES.ProjectFields]: ProjectFieldsScreen,
   [ROUTES.Projects]: ProjectsScreen,
   [ROUTES.ProjectSettings]: ProjectSettingsScreen,
+  [ROUTES.RecorderSettings]: RecorderSettingsScreen,
   [ROUTES.ReportDetails]: ReportDetailsScreen,
   [ROUTES.ReportPreview]: ReportPreviewScreen,
   [ROUTES.Settings]: SettingsScreen,
@@ -30,6 +40,8 @@ export const STACK_SCREENS = {
 
 export const TAB_SCREENS = {
   Report: ReportScreen,
+  Documents: DocumentsScreen,
+  Recorder: RecorderScreen,
   Timecode: TimecodeScreen,
   Video: VideoScreen,
 };

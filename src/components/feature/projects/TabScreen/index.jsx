@@ -1,6 +1,8 @@
 import {View} from 'react-native';
 import useLayout from '../../../../hooks/useLayout';
 import Screen from '../../../common/Screen';
+import RecorderNotices from '../../recorder/RecorderNotices';
+import RecordingBar from '../../recorder/RecordingBar';
 import ProjectHeader from '../ProjectHeader';
 import styles from './style';
 
@@ -13,7 +15,9 @@ export default function TabScreen({sidePanel, isFullScreen = false, children}) {
       <View style={styles.columns}>
         <View style={styles.main}>
           {!isFullScreen && <ProjectHeader />}
+          <RecorderNotices />
           {children}
+          <RecordingBar />
         </View>
         {sidePanel && <View style={styles.sidePanel}>{sidePanel}</View>}
       </View>
