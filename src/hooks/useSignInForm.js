@@ -34,7 +34,8 @@ export default function useSignInForm({uploadDayId, onSignedIn}) {
     Keyboard.dismiss();
     try {
       await dispatch(connectAccount({...values, uploadDayId}));
-      form.reset({...values, password: ''});
+      // The form appears again after a disconnect.
+      form.reset({...values, email: '', password: ''});
       onSignedIn();
     } catch (error) {
       showFailure(error.failure);

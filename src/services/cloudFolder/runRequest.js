@@ -1,7 +1,7 @@
 import {InvalidResponseError} from '../../api/client';
 import {CLOUD_FAILURE, CloudError} from '../../domain/delivery/cloudFailure';
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 /** @type {Partial<Record<import('../../api/schema').components['schemas']['ErrorCode'], string>>} */
 const FAILURES_BY_CODE = {
