@@ -1,8 +1,10 @@
 import {createDocumentPicker} from '../src/services/documentPicker';
 import {createMailComposer} from '../src/services/mailComposer';
 import {createFakeWakeLock} from '../test/fakes/wakeLock';
+import {createPreviewCloudServices} from './standIns/cloud';
 import DatePicker from './standIns/DatePicker';
 import {createPreviewLocalNetwork} from './standIns/localNetwork';
+import {createPreviewMemoRecorder} from './standIns/memoRecorder';
 import {createPreviewPdfRenderer} from './standIns/pdfRenderer';
 import {createPreviewPdfView} from './standIns/PdfView';
 import {createPreviewPermissions} from './standIns/permissions';
@@ -23,11 +25,13 @@ export async function createPreviewServices({databaseName, faults}) {
   return {
     fakes: {...localNetwork.fakes, ...recorder.fakes, fileSystem},
     services: {
+      ...createPreviewCloudServices({faults, fileSystem}),
       ...localNetwork.services,
       ...recorder.services,
       ...storageServices,
       DatePicker,
       mailComposer: createMailComposer(createPreviewShareLibrary({fileSystem})),
+      memoRecorder: createPreviewMemoRecorder({faults, fileSystem}),
       pdfRenderer: createPreviewPdfRenderer({faults, fileSystem}),
       documentPicker: createDocumentPicker({
         library: pickerLibrary,

@@ -11,6 +11,13 @@ import {expect, test} from './support/test';
 const getRow = (app, label) =>
   app.getControl('button', new RegExp(`^Take ${label}(,|$)`));
 
+function openDay(app, takeCount) {
+  const takes = Array.from({length: takeCount}, (_, index) =>
+    buildTake({take: index + 1}),
+  );
+  return app.openApp({state: buildState({takes})});
+}
+
 async function logTakes(app, takeCount) {
   for (let index = 0; index < takeCount; index += 1) {
     await app.pressButton(/^New take/);
@@ -108,4 +115,17 @@ test('keeps the scroll offset of the table while a take is edited', async ({
   await getRow(app, '12 / B / 1').click();
   await app.closeTakeEditor();
   await expect(getRow(app, '12 / B / 1')).toBeInViewport();
+});
+
+test('shows the first row of a table that fits after New take', async ({
+  app,
+}) => {
+  await openDay(app, 8);
+  await logTakes(app, 1);
+  await expect(getRow(app, '12 / A / 1')).toBeInViewport();
+});
+
+test('opens a day of 1,200 takes at its newest take', async ({app}) => {
+  await openDay(app, 1200);
+  await expect(getRow(app, '12 / A / 1200')).toBeInViewport({ratio: 0.9});
 });

@@ -27,6 +27,7 @@ export function buildDocument({projectId = PROJECT_ID, ...fields} = {}) {
     title: 'Shooting script',
     filePath: createFilePath(projectId, 'documents', 'pdf'),
     pages: 96,
+    currentPage: 1,
     ...fields,
   };
 }

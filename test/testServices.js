@@ -1,18 +1,23 @@
 import {createDocumentPicker} from '../src/services/documentPicker';
 import {createFileStorage} from '../src/services/fileStorage';
 import {createMailComposer} from '../src/services/mailComposer';
+import {createMemoRecorder} from '../src/services/memoRecorder';
 import {createPdfRenderer} from '../src/services/pdfRenderer';
 import {createPermissions} from '../src/services/permissions';
+import {createCloudServices} from './cloudServices';
+import {createFakeCloudServer} from './fakes/cloudServer';
 import FakeDatePicker from './fakes/DatePicker';
 import {createFakeFileSystem} from './fakes/fileSystem';
 import {createFakeHtmlToPdf} from './fakes/htmlToPdf';
 import {createFakeKeyValueStorage} from './fakes/keyValueStorage';
+import {createFakeNetInfo} from './fakes/netInfo';
 import {createFakePdfView} from './fakes/PdfView';
 import {createFakePermissionLibrary} from './fakes/permissionLibrary';
 import {createFakePickerLibrary} from './fakes/pickerLibrary';
 import {createFakeRecorder} from './fakes/recorder';
 import {createFakeSecureStorage} from './fakes/secureStorage';
 import {createFakeShareLibrary} from './fakes/shareLibrary';
+import {createFakeSound} from './fakes/sound';
 import {createFakeTimecodeNetwork} from './fakes/timecodeNetwork';
 import FakeVideoView from './fakes/VideoView';
 import {createFakeWakeLock} from './fakes/wakeLock';
@@ -27,17 +32,28 @@ export function createTestServices() {
   const recorder = createFakeRecorder();
   const shareLibrary = createFakeShareLibrary({fileSystem});
   const timecodeNetwork = createFakeTimecodeNetwork();
+  const cloudServer = createFakeCloudServer();
+  const netInfo = createFakeNetInfo();
+  const sound = createFakeSound({fileSystem});
   return {
     fakes: {
       ...recorder.fakes,
       ...timecodeNetwork.fakes,
-      shareLibrary,
+      cloudServer,
       fileSystem,
       htmlToPdf,
+      netInfo,
       permissionLibrary,
       pickerLibrary,
+      shareLibrary,
+      sound,
     },
     services: {
+      ...createCloudServices({
+        adapter: cloudServer.handleRequest,
+        fileSystem,
+        netInfo,
+      }),
       ...recorder.services,
       ...timecodeNetwork.services,
       canPlayRtsp: () => true,
@@ -50,6 +66,7 @@ export function createTestServices() {
       fileStorage,
       keyValueStorage: createFakeKeyValueStorage(),
       mailComposer: createMailComposer(shareLibrary),
+      memoRecorder: createMemoRecorder(sound),
       pdfRenderer: createPdfRenderer({
         generatePDF: htmlToPdf.generatePDF,
         fileSystem,

@@ -100,6 +100,7 @@ export function buildSampleState() {
       activeProjectId: null,
       mixerName: 'Sam Whitlock',
       mixerEmail: 'sam@example.com',
+      serverAddress: 'http://127.0.0.1:8000',
     },
   });
   Object.assign(

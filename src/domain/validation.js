@@ -3,7 +3,7 @@ import {formatNumber} from './formats';
 
 // Each function returns the message for the user, or null when the input is valid.
 
-function getWholeNumberError(text, minimum, maximum) {
+export function getWholeNumberError(text, minimum, maximum) {
   const isValid =
     /^\d+$/.test(text.trim()) &&
     Number(text) >= minimum &&

@@ -1,6 +1,7 @@
 import abbreviations from './slices/abbreviations';
 import cast from './slices/cast';
 import days from './slices/days';
+import delivery from './slices/delivery';
 import documents from './slices/documents';
 import projects from './slices/projects';
 import recorder from './slices/recorder';
@@ -26,6 +27,7 @@ export const persistedReducers = {
 
 /** Reset at each start. */
 export const transientReducers = {
+  delivery,
   recorder,
   reportGenerations,
   retainedFiles,

@@ -1,4 +1,5 @@
 import AbbreviationsScreen from '../../screens/Abbreviations/Abbreviations.screen';
+import AboutScreen from '../../screens/About/About.screen';
 import CastScreen from '../../screens/Cast/Cast.screen';
 import CloudAccountScreen from '../../screens/CloudAccount/CloudAccount.screen';
 import DaysScreen from '../../screens/Days/Days.screen';
@@ -22,6 +23,7 @@ import ROUTES from './routeNames';
 
 export const STACK_SCREENS = {
   [ROUTES.Abbreviations]: AbbreviationsScreen,
+  [ROUTES.About]: AboutScreen,
   [ROUTES.Cast]: CastScreen,
   [ROUTES.CloudAccount]: CloudAccountScreen,
   [ROUTES.Days]: DaysScreen,

@@ -4,6 +4,7 @@ import LinkRow from '../../components/common/LinkRow';
 import ScrollContent from '../../components/common/ScrollContent';
 import Section from '../../components/common/Section';
 import StackScreen from '../../components/common/StackScreen';
+import MenuBarRow from '../../components/feature/settings/MenuBarRow';
 import {formatCount, joinDetails} from '../../domain/formats';
 import {formatFrameRate} from '../../domain/frameRates';
 import {formatSampleRate} from '../../domain/sampleRates';
@@ -85,6 +86,7 @@ export default function ProjectSettingsScreen() {
         </Section>
         <Section title="All projects">
           <Card>
+            <MenuBarRow />
             <LinkRow
               icon="cog-outline"
               title="Settings"

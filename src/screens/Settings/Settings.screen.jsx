@@ -1,11 +1,15 @@
 import Card from '../../components/common/Card';
 import ChipGroup from '../../components/common/ChipGroup';
+import LinkRow from '../../components/common/LinkRow';
 import ScrollContent from '../../components/common/ScrollContent';
 import Section from '../../components/common/Section';
 import StackScreen from '../../components/common/StackScreen';
 import SwitchRow from '../../components/common/SwitchRow';
 import TextField from '../../components/common/TextField';
+import CloudAccountRow from '../../components/feature/delivery/CloudAccountRow';
+import MenuBarRow from '../../components/feature/settings/MenuBarRow';
 import useSettings from '../../hooks/useSettings';
+import ROUTES from '../../navigator/config/routeNames';
 
 const PAPER_SIZE_OPTIONS = ['A4', 'Letter'].map(value => ({
   value,
@@ -55,6 +59,8 @@ export default function SettingsScreen() {
         </Section>
         <Section title="App">
           <Card>
+            <CloudAccountRow />
+            <MenuBarRow />
             <SwitchRow
               icon="brightness-6"
               title="Keep the screen awake"
@@ -63,6 +69,12 @@ export default function SettingsScreen() {
               onValueChange={isKeepAwakeEnabled =>
                 saveSettings({isKeepAwakeEnabled})
               }
+            />
+            <LinkRow
+              icon="information-outline"
+              title="About"
+              subtitle="Version and licences"
+              route={ROUTES.About}
             />
           </Card>
         </Section>

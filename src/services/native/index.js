@@ -1,11 +1,14 @@
 import * as fileSystem from '@dr.pogodin/react-native-fs';
 import {createFileStorage} from '../fileStorage';
+import {createNativeCloudFolder} from './cloudFolder';
 import DatePicker from './DatePicker';
 import {createNativeDocumentPicker} from './documentPicker';
 import {createKeyValueStorage} from './keyValueStorage';
 import {createNativeMailComposer} from './mailComposer';
 import {createNativeMasterLink} from './masterLink';
+import {createNativeMemoRecorder} from './memoRecorder';
 import {createNativeNetworkDiscovery} from './networkDiscovery';
+import {createNativeNetworkStatus} from './networkStatus';
 import {createNativePdfRenderer} from './pdfRenderer';
 import PdfView from './PdfView';
 import {createNativePermissions} from './permissions';
@@ -19,6 +22,7 @@ export function createNativeServices() {
   const fileStorage = createFileStorage(fileSystem);
   return {
     canPlayRtsp,
+    cloudFolder: createNativeCloudFolder(),
     DatePicker,
     documentPicker: createNativeDocumentPicker(fileStorage),
     fileStorage,
@@ -26,6 +30,8 @@ export function createNativeServices() {
     mailComposer: createNativeMailComposer(),
     masterLink: createNativeMasterLink(),
     networkDiscovery: createNativeNetworkDiscovery(),
+    memoRecorder: createNativeMemoRecorder(),
+    networkStatus: createNativeNetworkStatus(),
     pdfRenderer: createNativePdfRenderer(),
     PdfView,
     permissions: createNativePermissions(),

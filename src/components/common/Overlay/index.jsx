@@ -83,6 +83,7 @@ export default function Overlay({
       onDismiss={handleDismiss}
       onRequestClose={onClose}>
       <Pressable
+        android_disableSound
         aria-hidden
         tabIndex={-1}
         onPress={onClose}

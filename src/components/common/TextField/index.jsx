@@ -36,6 +36,7 @@ export default function TextField({
   return (
     <View style={styles.field}>
       <Pressable
+        android_disableSound
         accessible={false}
         tabIndex={-1}
         onPress={() => inputRef.current.focus()}

@@ -11,6 +11,7 @@ export default function Touchable({
 }) {
   return (
     <Pressable
+      android_disableSound
       role={role}
       aria-label={label}
       disabled={isDisabled}

@@ -8,6 +8,7 @@ import ConfirmDialog from '../../../common/ConfirmDialog';
 import Header from '../../../common/Header';
 import IconButton from '../../../common/IconButton';
 import ScrollContent from '../../../common/ScrollContent';
+import MemoSection from '../../memos/MemoSection';
 import LabelFields from './LabelFields';
 import NoteField from './NoteField';
 import RecordingFields from './RecordingFields';
@@ -76,6 +77,7 @@ export default function TakeEditor({take, isSceneFocused, onOpenTake, onBack}) {
             frameRate={project.frameRate}
             onSave={saveChanges}
           />
+          <MemoSection take={take} />
         </Fragment>
       </ScrollContent>
       <ConfirmDialog

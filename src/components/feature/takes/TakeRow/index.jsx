@@ -77,6 +77,7 @@ function TakeRow({
     <View style={[styles.row, {height}, take.circled && styles.circledRow]}>
       {/* A sibling of the circle button, because screen readers skip nested controls. */}
       <Pressable
+        android_disableSound
         role="button"
         aria-label={description.filter(Boolean).join(', ')}
         onPress={() => onOpen(take)}

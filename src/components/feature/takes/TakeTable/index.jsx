@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {MAX_FONT_SCALE} from '../../../../constants/theme';
 import TakeRow from '../TakeRow';
@@ -40,19 +40,23 @@ export default function TakeTable({
     followsNewest && lastWindowIndex > 0 ? lastWindowIndex : undefined,
   );
 
-  function handleLoad() {
+  // FlashList's own scrollToEnd expects a scroll event, which a table that fits never sends.
+  function scrollToNewest({animated}) {
     if (followsNewest) {
-      listRef.current?.scrollToEnd({animated: false});
+      // The native view gets its new content size after the layout event.
+      requestAnimationFrame(() =>
+        listRef.current?.getNativeScrollRef().scrollToEnd({animated}),
+      );
     }
   }
 
   const previousTakeCount = useRef(takes.length);
-  useEffect(() => {
-    if (followsNewest && takes.length > previousTakeCount.current) {
-      listRef.current.scrollToEnd({animated: true});
+  function handleContentSizeChange() {
+    if (takes.length > previousTakeCount.current) {
+      scrollToNewest({animated: true});
     }
     previousTakeCount.current = takes.length;
-  }, [followsNewest, takes.length]);
+  }
 
   const renderTake = useCallback(
     ({item: take}) => (
@@ -95,7 +99,8 @@ export default function TakeTable({
             initialScrollIndex={initialScrollIndex}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={DISABLED}
-            onLoad={handleLoad}
+            onLoad={() => scrollToNewest({animated: false})}
+            onContentSizeChange={handleContentSizeChange}
           />
         </View>
       )}
