@@ -37,7 +37,6 @@ export function createPersistence(services) {
   async function load() {
     const reportFailure = (reason, detail) =>
       store.dispatch(setLoadFailure({reason, detail}));
-    store.dispatch(setLoadFailure(null));
     try {
       resolveLoad(
         await watchTimeout(loadState(services), LOAD_TIMEOUT_MS, () =>
@@ -96,9 +95,10 @@ export function createPersistence(services) {
     async getItem() {
       const loadResult = await successfulLoad;
       saver = createStateSaver(services, loadResult, updateSaveStatus);
-      store.dispatch(setDamagedTakes(loadResult.damagedTakes));
-      // After a partial load, an unreferenced file can be the memo of a damaged take.
-      if (loadResult.damagedTakes.length === 0) {
+      // No sweep follows a partial load: an unreferenced file can be the memo of a damaged take.
+      if (loadResult.damagedTakes.length > 0) {
+        store.dispatch(setDamagedTakes(loadResult.damagedTakes));
+      } else {
         fileListing = fileCleaner.trackExistingPaths();
       }
       return loadResult.state;

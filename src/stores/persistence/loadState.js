@@ -50,6 +50,18 @@ async function restoreCloudTokens(settings, secureStorage) {
   return {...settings, cloudTokens, cloudConnected: cloudTokens !== null};
 }
 
+function getKeysToRemove(keys, {version, damagedTakes, referencedKeys}) {
+  if (damagedTakes.length > 0) {
+    return [];
+  }
+  if (version < FORMAT_VERSION) {
+    return getDifference(keys, [INDEX_KEY]);
+  }
+  return referencedKeys.length === keys.length
+    ? []
+    : getDifference(keys, referencedKeys);
+}
+
 /**
  * Reads the persisted slices and writes nothing. Resolves:
  * - `state`: the slices for the store.
@@ -70,17 +82,14 @@ export async function loadState({keyValueStorage, secureStorage}) {
 
   const stored = await readStoredData(keyValueStorage);
   const state = migrateState(stored.state, stored.version);
-  const isCurrentVersion = stored.version === FORMAT_VERSION;
-  const referencedKeys = isCurrentVersion ? stored.referencedKeys : [];
-  const isPartialLoad = stored.damagedTakes.length > 0;
   return {
     state: {
       ...state,
       reports: failInterruptedUploads(state.reports),
       settings: await restoreCloudTokens(state.settings, secureStorage),
     },
-    storedState: isCurrentVersion ? state : createEmptyState(),
+    storedState: stored.version === FORMAT_VERSION ? state : createEmptyState(),
     damagedTakes: stored.damagedTakes,
-    unreferencedKeys: isPartialLoad ? [] : getDifference(keys, referencedKeys),
+    unreferencedKeys: getKeysToRemove(keys, stored),
   };
 }

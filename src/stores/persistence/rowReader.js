@@ -36,14 +36,19 @@ function assertValidRow(key, row, isValid) {
 }
 
 function createReader(keyValueStorage) {
-  const readKeys = [];
+  const foundKeys = [];
 
   async function readRows(keys) {
     const rows = [];
     for (const batch of splitIntoBatches(keys)) {
       const jsonByKey = await keyValueStorage.getMany(batch);
-      rows.push(...batch.map(key => parseRow(jsonByKey[key] ?? null)));
-      readKeys.push(...batch);
+      for (const key of batch) {
+        const json = jsonByKey[key] ?? null;
+        rows.push(parseRow(json));
+        if (json !== null) {
+          foundKeys.push(key);
+        }
+      }
     }
     return rows;
   }
@@ -54,7 +59,7 @@ function createReader(keyValueStorage) {
     return rows;
   }
 
-  return {readKeys, readRows, readValidRows};
+  return {foundKeys, readRows, readValidRows};
 }
 
 async function readIndex(reader) {
@@ -157,6 +162,6 @@ export async function readStoredData(keyValueStorage) {
     version: index.version,
     state,
     damagedTakes,
-    referencedKeys: reader.readKeys,
+    referencedKeys: reader.foundKeys,
   };
 }

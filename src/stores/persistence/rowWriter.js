@@ -30,10 +30,12 @@ function getKeysInWriteOrder(rows) {
  * Returns `writeRows(state)`, which stores the difference from the previous call,
  * or from `storedState` at first. Calls must not overlap.
  * After a rejection, the next call also writes the rows that the rejected one did not.
+ * Once `isSuperseded(state)` is true, the remaining removals are left to the next call.
  */
 export function createRowWriter(
   keyValueStorage,
   {storedState, damagedTakes, unreferencedKeys},
+  isSuperseded = () => false,
 ) {
   const rowsToSet = new Map();
   const keysToRemove = new Set(unreferencedKeys);
@@ -60,8 +62,11 @@ export function createRowWriter(
     }
   }
 
-  async function removeRows() {
+  async function removeRows(state) {
     for (const keys of splitIntoBatches([...keysToRemove])) {
+      if (isSuperseded(state)) {
+        return;
+      }
       await keyValueStorage.removeMany(keys);
       keys.forEach(key => keysToRemove.delete(key));
     }
@@ -72,7 +77,7 @@ export function createRowWriter(
     previousState = state;
     await setRows();
     try {
-      await removeRows();
+      await removeRows(state);
     } catch {
       // The state is stored, so its deleted files can free a full disk. The next call retries.
     }

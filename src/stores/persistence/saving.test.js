@@ -111,6 +111,26 @@ describe('saving', () => {
     expect(getStoredNote()).toBe('Plane');
   });
 
+  it('stores an edit between the batches of a large removal', async () => {
+    const addedTakes = Array.from({length: 1000}, () => buildTake());
+    store.dispatch(changeTakes({dayId: DAY_ID, addedTakes}));
+    await runMicrotasks();
+    const resumeFirstBatch = suspendNextCall(
+      services.keyValueStorage,
+      'removeMany',
+    );
+    const removedTakeIds = addedTakes.map(take => take.id);
+    store.dispatch(changeTakes({dayId: DAY_ID, removedTakeIds}));
+    await runMicrotasks();
+    suspendNextCall(services.keyValueStorage, 'removeMany');
+
+    store.dispatch(editNote('Plane'));
+    resumeFirstBatch();
+    await runMicrotasks();
+
+    expect(getStoredNote()).toBe('Plane');
+  });
+
   it('stores each keystroke of continuous typing before the next', async () => {
     const notes = ['P', 'Pl', 'Pla', 'Plan', 'Plane', 'Plane ', 'Plane o'];
     const storedNotes = [];

@@ -32,8 +32,12 @@ export function createStateSaver(
   loadResult,
   setSaveFailed,
 ) {
-  const writeRows = createRowWriter(keyValueStorage, loadResult);
   let latestState = loadResult.state;
+  const writeRows = createRowWriter(
+    keyValueStorage,
+    loadResult,
+    state => state !== latestState,
+  );
   // Undefined is unknown: an iOS keychain entry can outlive an uninstall.
   let storedTokens = latestState.settings.cloudTokens ?? undefined;
 

@@ -1,3 +1,5 @@
+import {setLoadFailure} from '.';
+
 /**
  * Starts writing everything unsaved, without a timer. Resolves when the write has
  * finished or failed, and never rejects: a failure sets `storageStatus.isSaveFailed`.
@@ -9,5 +11,7 @@ export const flushStorage =
 
 export const retryLoad =
   () =>
-  (_dispatch, _getState, {persistence}) =>
-    persistence.load();
+  (dispatch, _getState, {persistence}) => {
+    dispatch(setLoadFailure(null));
+    return persistence.load();
+  };
