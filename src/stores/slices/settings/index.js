@@ -22,8 +22,8 @@ export const DEFAULT_SETTINGS = {
   isMicrophoneDenied: false,
   // {id, name} of the bridge to reconnect to.
   lastBridge: null,
-  // {sessionId, number, dayId, hasEnded} of the last recording that a bridge reported.
-  lastRecording: null,
+  // {sessionId, number, dayId, hasEnded} for each recent bridge session, newest first.
+  lastRecordings: [],
   isAutoLogEnabled: true,
   masterAddress: null,
   // The clock set by hand.
