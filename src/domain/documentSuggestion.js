@@ -4,8 +4,9 @@ const DEFAULT_TITLE = 'Untitled';
 const CALL_SHEET_PATTERN = /call[ .-]?sheet|\bcs(?![a-z])/i;
 // Sides are the script pages of one day.
 const SIDES_PATTERN = /\bsides(?![a-z])/i;
-// `Day 12`, `D12`, or `SD12` for shoot day.
-const DAY_NUMBER_PATTERN = /\b(?:day[ #.-]*|s?d)(\d{1,4})(?!\d)/i;
+// `Day 12`, `D12`, `SD12` (shoot day), `CS12` or `Call sheet #12`.
+const DAY_NUMBER_PATTERN =
+  /\b(?:day[ #.-]*|s?d|cs|call[ .-]?sheet ?#)(\d{1,4})(?!\d)/i;
 const DATE_PATTERN = /(\d{4})[ .-]?(\d{2})[ .-]?(\d{2})/;
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
