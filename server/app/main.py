@@ -14,6 +14,8 @@ from app.core.config import Settings
 from app.core.database import open_engine
 from app.core.errors import ErrorCode
 from app.core.limits import MAX_CONCURRENT_LOGINS
+from app.core.security import create_signing_key
+from app.services.accounts import AccountLoader
 from app.storage.staging import prepare_staging_directory
 
 
@@ -23,7 +25,14 @@ async def open_context(_app: FastAPI) -> AsyncIterator[dict[str, AppContext]]:
     settings = Settings()
     prepare_staging_directory(settings.storage_directory)
     with open_engine(settings.database_url) as engine:
-        yield {"context": AppContext(settings, engine, CapacityLimiter(MAX_CONCURRENT_LOGINS))}
+        context = AppContext(
+            storage_directory=settings.storage_directory,
+            signing_key=create_signing_key(settings.secret_key),
+            engine=engine,
+            account_loader=AccountLoader(engine),
+            login_limiter=CapacityLimiter(MAX_CONCURRENT_LOGINS),
+        )
+        yield {"context": context}
 
 
 def create_app() -> FastAPI:

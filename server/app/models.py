@@ -54,7 +54,7 @@ class Upload(SQLModel, table=True):
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE")
-    # Relative to the account's root, spelled as on disk.
+    # Relative to the account's root, spelled as in the first upload.
     path: str
     # The case-folded path.
     path_key: str

@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from pathlib import Path
 from typing import Annotated
 
 import jwt
@@ -7,21 +8,21 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import Engine
 
-from app.core.config import Settings
 from app.core.errors import ApiError, ErrorCode
 from app.core.security import verify_token
-from app.models import User
-from app.services.logins import find_login_user
+from app.services.accounts import Account, AccountLoader
 
 
 @dataclass(frozen=True)
 class AppContext:
     """The resources of one worker."""
 
-    settings: Settings
+    storage_directory: Path
+    signing_key: jwt.Key
     # Services open their own short transactions. A session that lasted for the whole request
     # would hold a pooled connection while a slow client sends its file.
     engine: Engine
+    account_loader: AccountLoader
     login_limiter: CapacityLimiter
 
 
@@ -34,19 +35,19 @@ ContextDep = Annotated[AppContext, Depends(get_context)]
 BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-def get_current_user(context: ContextDep, bearer: BearerDep) -> User:
+async def get_current_account(context: ContextDep, bearer: BearerDep) -> Account:
     if bearer is None:
         raise ApiError(ErrorCode.INVALID_ACCESS_TOKEN, "Authorization must hold a bearer token")
     try:
-        login_id = verify_token(bearer.credentials, "access", context.settings.secret_key)
+        login_id = verify_token(bearer.credentials, "access", context.signing_key)
     except jwt.InvalidTokenError as error:
         raise ApiError(
             ErrorCode.INVALID_ACCESS_TOKEN, "access token is invalid or expired"
         ) from error
-    user = find_login_user(context.engine, login_id)
-    if user is None:
+    account = await context.account_loader.load_account(login_id)
+    if account is None:
         raise ApiError(ErrorCode.INVALID_ACCESS_TOKEN, "access token is revoked")
-    return user
+    return account
 
 
-CurrentUserDep = Annotated[User, Depends(get_current_user)]
+AccountDep = Annotated[Account, Depends(get_current_account)]

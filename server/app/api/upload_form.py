@@ -1,17 +1,16 @@
 """The multipart form of POST /upload.
 
 FastAPI reads the whole body for `Form` and `File` parameters before it runs any dependency.
-Reading the form in a dependency of its own lets the token check run first.
+Reading the form in the route itself lets the token check run first.
 """
 
 from collections.abc import AsyncIterator
-from typing import Annotated
+from contextlib import asynccontextmanager
 
-from fastapi import Depends, Request
+from fastapi import Request
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 
-from app.api.deps import CurrentUserDep
 from app.core.limits import MAX_FORM_FIELD_BYTES
 from app.schemas import UploadForm
 
@@ -23,7 +22,8 @@ UPLOAD_FORM_OPENAPI = {
 }
 
 
-async def read_upload_form(request: Request, _user: CurrentUserDep) -> AsyncIterator[UploadForm]:
+@asynccontextmanager
+async def read_upload_form(request: Request) -> AsyncIterator[UploadForm]:
     async with request.form(
         max_files=1, max_fields=1, max_part_size=MAX_FORM_FIELD_BYTES
     ) as fields:
@@ -32,6 +32,3 @@ async def read_upload_form(request: Request, _user: CurrentUserDep) -> AsyncIter
         except ValidationError as error:
             raise RequestValidationError(error.errors()) from error
         yield form
-
-
-UploadFormDep = Annotated[UploadForm, Depends(read_upload_form)]

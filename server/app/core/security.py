@@ -38,18 +38,22 @@ def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
+def create_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
 def sign_token(
-    subject_id: UUID, audience: Audience, expires_at: datetime, secret_key: SecretStr
+    subject_id: UUID, audience: Audience, expires_at: datetime, signing_key: jwt.Key
 ) -> str:
     claims = {"sub": subject_id.hex, "aud": audience, "exp": expires_at}
-    return jwt.encode(claims, secret_key.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, signing_key, JWT_ALGORITHM)
 
 
-def verify_token(token: str, audience: Audience, secret_key: SecretStr) -> UUID:
+def verify_token(token: str, audience: Audience, signing_key: jwt.Key) -> UUID:
     """Return the subject id of `token`, or raise `jwt.InvalidTokenError`."""
     claims = jwt.decode(
         token,
-        secret_key.get_secret_value(),
+        signing_key,
         algorithms=[JWT_ALGORITHM],
         audience=audience,
         options={"require": ["sub", "exp"]},

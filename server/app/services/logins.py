@@ -73,11 +73,6 @@ def revoke_login(engine: Engine, refresh_token: str) -> None:
             session.commit()
 
 
-def find_login_user(engine: Engine, login_id: UUID) -> User | None:
-    with Session(engine) as session:
-        return session.exec(select(User).join(Login).where(Login.id == login_id)).first()
-
-
 def _authenticate_user(session: Session, email: str, password: str, client_address: str) -> User:
     delete_expired_counters(session)
     account_counter = acquire_counter(session, f"account:{email}", MAX_LOGIN_FAILURES_PER_ACCOUNT)

@@ -1,6 +1,7 @@
 """Stores a PDF in an account's tree, records it, and finds it again for a download."""
 
 import os
+from dataclasses import dataclass
 from datetime import UTC, datetime
 from pathlib import Path, PurePosixPath
 from typing import BinaryIO
@@ -8,39 +9,55 @@ from uuid import UUID
 
 from sqlalchemy import Engine
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, select
+from sqlmodel import Session, col, select
 
 from app.core.errors import ApiError, ErrorCode
 from app.core.limits import MAX_PDF_BYTES
 from app.models import Upload, User
+from app.services.accounts import Account
 from app.storage.paths import fold_case
 from app.storage.staging import stage_file
 from app.storage.tree import PathConflictError, publish_file, resolve_file_path
 
 PDF_SIGNATURE = b"%PDF-"
 
+# Built once: it runs for every upload, and building it costs more than running it.
+UPSERT_UPLOAD = (
+    insert(Upload)
+    .on_conflict_do_update(
+        index_elements=["user_id", "path_key"],
+        set_={name: insert(Upload).excluded[name] for name in ("size_bytes", "uploaded_at")},
+    )
+    .returning(col(Upload.id), col(Upload.path))
+)
+
+
+@dataclass(frozen=True)
+class StoredUpload:
+    id: UUID
+    path: str
+    size_bytes: int
+
 
 def store_upload(
-    engine: Engine, storage_directory: Path, user: User, path: PurePosixPath, pdf: BinaryIO
-) -> Upload:
+    engine: Engine, storage_directory: Path, account: Account, path: PurePosixPath, pdf: BinaryIO
+) -> StoredUpload:
     size_bytes = _validate_pdf(pdf)
-    account_root = storage_directory / user.email
-    with (
-        stage_file(storage_directory, pdf) as staged_path,
-        Session(engine, expire_on_commit=False) as session,
-    ):
-        values = {"size_bytes": size_bytes, "uploaded_at": datetime.now(UTC)}
-        upload = session.scalars(
-            insert(Upload)
-            .values(user_id=user.id, path=str(path), path_key=fold_case(str(path)), **values)
-            .on_conflict_do_update(index_elements=["user_id", "path_key"], set_=values)
-            .returning(Upload)
-        ).one()
-        file_path = resolve_file_path(account_root, path)
-        upload.path = file_path.relative_to(account_root).as_posix()
+    account_root = storage_directory / account.email
+    row = {
+        "user_id": account.user_id,
+        "path": str(path),
+        "path_key": fold_case(str(path)),
+        "size_bytes": size_bytes,
+        "uploaded_at": datetime.now(UTC),
+    }
+    with stage_file(storage_directory, pdf) as staged_path, engine.begin() as connection:
+        # The row stays locked until the commit, which serializes uploads to one path. An existing
+        # row keeps its spelling, so a path in another letter case replaces the same file.
+        upload_id, recorded_path = connection.execute(UPSERT_UPLOAD, row).one()
+        file_path = resolve_file_path(account_root, PurePosixPath(recorded_path))
         publish_file(staged_path, file_path)
-        session.commit()
-    return upload
+    return StoredUpload(upload_id, str(file_path.relative_to(account_root)), size_bytes)
 
 
 def find_uploaded_file(engine: Engine, storage_directory: Path, upload_id: UUID) -> Path | None:

@@ -16,6 +16,7 @@ from uuid import uuid4
 STAGING_DIRECTORY_NAME = ".staging"
 # A younger file may belong to an upload that another worker is still processing.
 ORPHAN_AGE_SECONDS = 3600
+COPY_BUFFER_BYTES = 256 * 1024
 
 
 def prepare_staging_directory(storage_directory: Path) -> None:
@@ -35,7 +36,7 @@ def stage_file(storage_directory: Path, source: BinaryIO) -> Iterator[Path]:
     staged_path = storage_directory / STAGING_DIRECTORY_NAME / uuid4().hex
     try:
         with staged_path.open("xb") as staged_file:
-            shutil.copyfileobj(source, staged_file)
+            shutil.copyfileobj(source, staged_file, COPY_BUFFER_BYTES)
             staged_file.flush()
             os.fsync(staged_file.fileno())
         yield staged_path

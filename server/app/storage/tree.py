@@ -1,12 +1,14 @@
 """The directory tree under one account's root.
 
 Productions sync the tree to macOS and Windows, where names that differ only in letter case
-collide, so it is case-insensitive and case-preserving on every file system. A sync tool can also
-add symbolic links; they are never followed.
+collide, so an existing directory is reused whatever its case. A sync tool can also add symbolic
+links; they are never followed.
 """
 
 import os
+import stat
 from contextlib import suppress
+from itertools import takewhile
 from pathlib import Path, PurePosixPath
 
 from app.core.errors import ApiError, ErrorCode
@@ -21,27 +23,23 @@ class PathConflictError(ApiError):
 
 
 def resolve_file_path(account_root: Path, path: PurePosixPath) -> Path:
-    """Return the location of `path`, in the spelling of the entries that already exist.
+    """Return the location of `path`, in the spelling of the directories that already exist.
 
     Raises `PathConflictError` if an existing entry has the wrong type.
     """
     directory = account_root
     for segment in path.parent.parts:
-        entry = _find_entry(directory, segment)
-        if entry and not entry.is_dir(follow_symlinks=False):
-            raise PathConflictError(segment, "directory")
-        directory /= entry.name if entry else segment
-
-    entry = _find_entry(directory, path.name)
-    if entry and not entry.is_file(follow_symlinks=False):
+        directory = _resolve_directory(directory, segment)
+    file_path = directory / path.name
+    if _get_file_type(file_path) not in (None, stat.S_IFREG):
         raise PathConflictError(path.name, "regular file")
-    return directory / (entry.name if entry else path.name)
+    return file_path
 
 
 def publish_file(staged_path: Path, file_path: Path) -> None:
     """Rename `staged_path` to `file_path` durably. A failure leaves no new directory."""
     # Deepest first.
-    missing_directories = [parent for parent in file_path.parents if not parent.exists()]
+    missing_directories = list(takewhile(lambda parent: not parent.exists(), file_path.parents))
     try:
         for directory in reversed(missing_directories):
             directory.mkdir(exist_ok=True)
@@ -55,14 +53,32 @@ def publish_file(staged_path: Path, file_path: Path) -> None:
     _sync_directory(file_path.parent)
 
 
-def _find_entry(directory: Path, name: str) -> os.DirEntry[str] | None:
-    """Return the entry spelled exactly `name`, or else one that matches it in another case."""
-    name_key = fold_case(name)
+def _resolve_directory(parent: Path, name: str) -> Path:
+    directory = parent / name
+    file_type = _get_file_type(directory)
+    if file_type is None:
+        directory = _find_case_variant(directory) or directory
+        file_type = _get_file_type(directory)
+    if file_type not in (None, stat.S_IFDIR):
+        raise PathConflictError(name, "directory")
+    return directory
+
+
+def _find_case_variant(path: Path) -> Path | None:
+    if not path.parent.exists():
+        return None
+    name_key = fold_case(path.name)
+    return next(
+        (entry for entry in path.parent.iterdir() if fold_case(entry.name) == name_key), None
+    )
+
+
+def _get_file_type(path: Path) -> int | None:
+    """Return the `stat.S_IF*` type of the entry itself, or None if it does not exist."""
     try:
-        matches = [entry for entry in os.scandir(directory) if fold_case(entry.name) == name_key]
+        return stat.S_IFMT(path.lstat().st_mode)
     except FileNotFoundError:
         return None
-    return max(matches, key=lambda entry: entry.name == name, default=None)
 
 
 def _sync_directory(directory: Path) -> None:

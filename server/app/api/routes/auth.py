@@ -1,12 +1,12 @@
 from datetime import UTC, datetime
 from http import HTTPStatus
 
+import jwt
 from anyio import to_thread
 from fastapi import APIRouter, Request
 
 from app.api.deps import ContextDep
 from app.api.error_responses import declare_errors
-from app.core.config import Settings
 from app.core.errors import ErrorCode
 from app.core.limits import ACCESS_TOKEN_LIFETIME
 from app.core.security import sign_token
@@ -30,14 +30,14 @@ async def log_in(body: LoginRequest, request: Request, context: ContextDep) -> T
         lambda: create_login(context.engine, body.email, body.password, client_address),
         limiter=context.login_limiter,
     )
-    return _build_token_response(grant, context.settings)
+    return _build_token_response(grant, context.signing_key)
 
 
 @router.post("/refresh", responses=declare_errors(ErrorCode.INVALID_REFRESH_TOKEN))
 def refresh_tokens(body: RefreshTokenRequest, context: ContextDep) -> TokenResponse:
     """Exchange a refresh token for new tokens. Safe to repeat if the response was lost."""
     grant = rotate_refresh_token(context.engine, body.refresh_token)
-    return _build_token_response(grant, context.settings)
+    return _build_token_response(grant, context.signing_key)
 
 
 @router.post("/logout", status_code=HTTPStatus.NO_CONTENT)
@@ -46,10 +46,10 @@ def log_out(body: RefreshTokenRequest, context: ContextDep) -> None:
     revoke_login(context.engine, body.refresh_token)
 
 
-def _build_token_response(grant: LoginGrant, settings: Settings) -> TokenResponse:
+def _build_token_response(grant: LoginGrant, signing_key: jwt.Key) -> TokenResponse:
     expires_at = datetime.now(UTC) + ACCESS_TOKEN_LIFETIME
     return TokenResponse(
-        access_token=sign_token(grant.login_id, "access", expires_at, settings.secret_key),
+        access_token=sign_token(grant.login_id, "access", expires_at, signing_key),
         refresh_token=grant.refresh_token,
         token_type="bearer",
         expires_in=int(ACCESS_TOKEN_LIFETIME.total_seconds()),

@@ -2,11 +2,12 @@ from datetime import UTC, datetime
 
 import jwt
 from fastapi import APIRouter, Request
+from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 
-from app.api.deps import ContextDep, CurrentUserDep
+from app.api.deps import AccountDep, ContextDep
 from app.api.error_responses import declare_errors
-from app.api.upload_form import UPLOAD_FORM_OPENAPI, UploadFormDep
+from app.api.upload_form import UPLOAD_FORM_OPENAPI, read_upload_form
 from app.core.errors import ApiError, ErrorCode
 from app.core.limits import DOWNLOAD_LINK_LIFETIME
 from app.core.security import sign_token, verify_token
@@ -37,20 +38,20 @@ router = APIRouter(tags=["files"])
         ErrorCode.STORAGE_FULL,
     ),
 )
-def upload_file(
-    request: Request, context: ContextDep, user: CurrentUserDep, form: UploadFormDep
-) -> UploadResponse:
+async def upload_file(request: Request, context: ContextDep, account: AccountDep) -> UploadResponse:
     """Store a PDF under the account's root. The same path again replaces the file atomically."""
-    settings = context.settings
-    path = parse_upload_path(form.path)
-    upload = store_upload(context.engine, settings.storage_directory, user, path, form.file.file)
+    async with read_upload_form(request) as form:
+        path = parse_upload_path(form.path)
+        upload = await run_in_threadpool(
+            store_upload, context.engine, context.storage_directory, account, path, form.file.file
+        )
     # A token's expiry has a resolution of one second.
     link_expires_at = datetime.now(UTC).replace(microsecond=0) + DOWNLOAD_LINK_LIFETIME
-    token = sign_token(upload.id, "download", link_expires_at, settings.secret_key)
+    token = sign_token(upload.id, "download", link_expires_at, context.signing_key)
     return UploadResponse(
         path=upload.path,
         size_bytes=upload.size_bytes,
-        link=str(request.url_for("download_file", token=token)),
+        link=f"{request.base_url}files/{token}",
         link_expires_at=link_expires_at,
     )
 
@@ -67,7 +68,7 @@ def download_file(token: str, context: ContextDep) -> FileResponse:
     """Download the latest version of the one file that a signed link names."""
     # A recipient reads these error messages in a browser.
     try:
-        upload_id = verify_token(token, "download", context.settings.secret_key)
+        upload_id = verify_token(token, "download", context.signing_key)
     except jwt.ExpiredSignatureError as error:
         raise ApiError(
             ErrorCode.LINK_EXPIRED, "This link has expired. Ask the sender for a new one."
@@ -76,7 +77,7 @@ def download_file(token: str, context: ContextDep) -> FileResponse:
         raise ApiError(
             ErrorCode.NOT_FOUND, "This link is not valid. Check that all of it was copied."
         ) from error
-    file_path = find_uploaded_file(context.engine, context.settings.storage_directory, upload_id)
+    file_path = find_uploaded_file(context.engine, context.storage_directory, upload_id)
     if file_path is None:
         raise ApiError(ErrorCode.NOT_FOUND, "This report was moved or deleted.")
     return FileResponse(
