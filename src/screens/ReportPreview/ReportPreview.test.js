@@ -11,6 +11,7 @@ import {renderApp} from '../../../test/renderApp';
 import {getTakeRows} from '../../../test/reportHtml';
 import {addTake} from '../../stores/slices/takes';
 
+const SHEET_DISMISSAL_MS = 1000;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 const renderDay = () => renderApp({state: buildState({takes: [buildTake()]})});
@@ -112,6 +113,39 @@ describe('an outdated preview', () => {
 
     expect(screen.getByText(/This is the previous one/)).toBeOnTheScreen();
     expect(getDisplayedRows(fakes)).toHaveLength(1);
+  });
+});
+
+describe('Share PDF', () => {
+  async function sharePdf({shareLibrary}) {
+    await pressButton('Share');
+    await pressButton(/^Share PDF/);
+    await advanceTime(SHEET_DISMISSAL_MS);
+    return shareLibrary.presentations.map(({attachment}) => attachment);
+  }
+
+  it('gives the file a readable name', async () => {
+    const {fakes} = await openPreview();
+
+    const [{fileName}] = await sharePdf(fakes);
+
+    expect(fileName).toBe('Night Run - Day 1 - 2027-01-09 - Sound Report.pdf');
+  });
+
+  it('regenerates an outdated report first', async () => {
+    const {fakes} = await openOutdatedPreview();
+
+    const [{bytes}] = await sharePdf(fakes);
+
+    expect(getTakeRows(bytes.toString())).toHaveLength(2);
+  });
+
+  it('shares nothing when an outdated report cannot be regenerated', async () => {
+    const {fakes} = await openOutdatedPreview();
+    fakes.htmlToPdf.failNextConversion();
+
+    expect(await sharePdf(fakes)).toEqual([]);
+    expect(screen.getByText(/couldn’t be shared/)).toBeOnTheScreen();
   });
 });
 

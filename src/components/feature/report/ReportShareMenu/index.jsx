@@ -1,11 +1,11 @@
 import useDisclosure from '../../../../hooks/useDisclosure';
-import useReportExport from '../../../../hooks/useReportExport';
+import useReportShareItems from '../../../../hooks/useReportShareItems';
 import IconButton from '../../../common/IconButton';
 import MenuSheet from '../../../common/MenuSheet';
 
 /** The header's share button and its menu. */
 export default function ReportShareMenu({dayId}) {
-  const items = useReportExport(dayId);
+  const items = useReportShareItems(dayId);
   const menu = useDisclosure();
   return (
     <>
