@@ -33,11 +33,10 @@ export default function TakeTable({
   const rowHeight = Math.round(ROW_HEIGHT * fontScale);
   const isWide = tableWidth >= WIDE_MIN_WIDTH * fontScale;
 
-  // FlashList renders no row far above this index until it scrolls, so it must be a full window from the end.
-  const lastWindowIndex =
-    takes.length - Math.ceil(windowSize.height / rowHeight);
+  // FlashList renders no row far above this index until it scrolls, so the table must overflow.
+  const exceedsWindow = takes.length * rowHeight > windowSize.height;
   const [initialScrollIndex] = useState(
-    followsNewest && lastWindowIndex > 0 ? lastWindowIndex : undefined,
+    followsNewest && exceedsWindow ? takes.length - 1 : undefined,
   );
 
   // FlashList's own scrollToEnd expects a scroll event, which a table that fits never sends.
