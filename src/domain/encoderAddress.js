@@ -92,7 +92,8 @@ function getAnnouncedLocation({type, txt}) {
 function parseAnnouncedStream(service) {
   const {scheme, path} = getAnnouncedLocation(service);
   // Printers and routers announce `_http._tcp` too.
-  if (service.type === 'http' && !isPlaylistPath(path)) {
+  const isWebPage = service.type === 'http' && !isPlaylistPath(path);
+  if (isWebPage || !FORMATS_BY_SCHEME.has(scheme)) {
     return null;
   }
   return parseStream(

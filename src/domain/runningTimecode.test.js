@@ -3,6 +3,7 @@ import {FRAME_RATES} from './frameRates';
 import {
   createAnchor,
   createTimeOfDayAnchor,
+  getOffsetFrames,
   getTimecodeAt,
 } from './runningTimecode';
 import {isValidTimecode} from './timecode';
@@ -69,5 +70,23 @@ describe('createTimeOfDayAnchor', () => {
 
   it('skips the frames that drop-frame omits', () => {
     expect(readTimeOfDay('29.97DF', getLocalTimeMs(18, 1))).toBe('18:01:00:02');
+  });
+});
+
+describe('getOffsetFrames', () => {
+  const reference = createAnchor('00:00:00:01', '25', 0);
+
+  it.each([
+    ['00:00:00:04', 0, 3],
+    ['23:59:59:24', 0, -2],
+    ['00:00:02:01', 2000, 0],
+  ])('gives %s at %i ms an offset of %i', (text, timestampMs, expected) => {
+    const anchor = createAnchor(text, '25', timestampMs);
+    expect(getOffsetFrames(anchor, reference)).toBe(expected);
+  });
+
+  it('returns null for another frame rate', () => {
+    const anchor = createAnchor('00:00:00:01', '24', 0);
+    expect(getOffsetFrames(anchor, reference)).toBeNull();
   });
 });

@@ -31,11 +31,14 @@ export function createCommandQueue() {
           transmitFirstCommand();
         }
       }),
+    /** Returns false for a repeated or late acknowledgement. */
     handleAck({sequence, result}) {
-      if (commands[0]?.sequence === sequence) {
-        commands.shift().resolve(result);
-        transmitFirstCommand();
+      if (commands[0]?.sequence !== sequence) {
+        return false;
       }
+      commands.shift().resolve(result);
+      transmitFirstCommand();
+      return true;
     },
     cancelCommands() {
       clearTimeout(timer);

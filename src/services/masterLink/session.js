@@ -50,8 +50,9 @@ export function openSession({dgram, host, port, onStatus, onPollInterval}) {
     }
     if (message.type === 'status') {
       handleStatus(message);
-    } else if (message.type === 'ack') {
-      commandQueue.handleAck(message);
+    } else if (message.type === 'ack' && commandQueue.handleAck(message)) {
+      // Shows the command's effect without waiting for the next interval.
+      sendPoll();
     }
   }
 

@@ -3,7 +3,8 @@ import {getTimecodeAt} from '../../../../domain/runningTimecode';
 import useClockValue from '../../../../hooks/useClockValue';
 import Text from '../../../common/Text';
 
-const NO_TIMECODE = '--:--:--:--';
+// En dashes, because the font joins two hyphens into a ligature.
+const NO_TIMECODE = '––:––:––:––';
 
 /**
  * Draws the timecode of `anchor`, or dashes when it is null. With `isRunning`
