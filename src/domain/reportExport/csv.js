@@ -26,7 +26,9 @@ function listFieldCells({project, day}, row) {
     falseStart: formatFlag(row.falseStart),
     wild: formatFlag(row.wild),
   };
-  return Object.keys(CSV_HEADINGS).map(field => cells[field]);
+  return Object.keys(CSV_HEADINGS).map(field =>
+    String(cells[field] ?? '').trim(),
+  );
 }
 
 /** A name column for each armed track, and two cast columns for each track that has cast in any take. */
