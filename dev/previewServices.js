@@ -10,6 +10,7 @@ import {createPreviewPdfView} from './standIns/PdfView';
 import {createPreviewPermissions} from './standIns/permissions';
 import {createPreviewPickerLibrary} from './standIns/pickerLibrary';
 import {createPreviewRecorder} from './standIns/recorder';
+import {createPreviewRecorderFilePicker} from './standIns/recorderFilePicker';
 import {createPreviewShareLibrary} from './standIns/shareLibrary';
 import {createPreviewStorage} from './standIns/storage';
 
@@ -40,6 +41,11 @@ export async function createPreviewServices({databaseName, faults}) {
       }),
       PdfView: createPreviewPdfView({fileSystem}),
       permissions: createPreviewPermissions({faults}),
+      recorderFilePicker: createPreviewRecorderFilePicker({
+        faults,
+        fileSystem,
+        pickerLibrary,
+      }),
       wakeLock: createFakeWakeLock(),
     },
   };

@@ -4,6 +4,7 @@ import {createMailComposer} from '../src/services/mailComposer';
 import {createMemoRecorder} from '../src/services/memoRecorder';
 import {createPdfRenderer} from '../src/services/pdfRenderer';
 import {createPermissions} from '../src/services/permissions';
+import {createRecorderFilePicker} from '../src/services/recorderFilePicker';
 import {createCloudServices} from './cloudServices';
 import {createFakeCloudServer} from './fakes/cloudServer';
 import FakeDatePicker from './fakes/DatePicker';
@@ -17,6 +18,7 @@ import {createFakePickerLibrary} from './fakes/pickerLibrary';
 import {createFakeRecorder} from './fakes/recorder';
 import {createFakeSecureStorage} from './fakes/secureStorage';
 import {createFakeShareLibrary} from './fakes/shareLibrary';
+import {createFakeSliceFile} from './fakes/sliceFile';
 import {createFakeSound} from './fakes/sound';
 import {createFakeTimecodeNetwork} from './fakes/timecodeNetwork';
 import FakeVideoView from './fakes/VideoView';
@@ -75,6 +77,11 @@ export function createTestServices() {
       permissions: createPermissions({
         library: permissionLibrary,
         platform: permissionLibrary.platform,
+      }),
+      recorderFilePicker: createRecorderFilePicker({
+        library: pickerLibrary,
+        fileSystem,
+        sliceFile: createFakeSliceFile(fileSystem),
       }),
       secureStorage: createFakeSecureStorage(),
       VideoView: FakeVideoView,

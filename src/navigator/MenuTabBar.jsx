@@ -27,9 +27,7 @@ export default function MenuTabBar({
   }
   return (
     <TabBar
-      tabNames={menuTabs.filter(name =>
-        navigationState.routeNames.includes(name),
-      )}
+      tabNames={menuTabs}
       activeTabName={activeTabName}
       onSelect={navigation.jumpTo}
     />

@@ -25,12 +25,14 @@ export function createFakeFileSystem({
   const isDirectory = path =>
     directories.has(path) || listDescendants(path).length > 0;
 
-  function getBytes(path) {
+  function getStoredBytes(path) {
     if (!files.has(path)) {
       throw createError('ENOENT', `no such file, ${path}`);
     }
-    return Buffer.from(files.get(path));
+    return files.get(path);
   }
+
+  const getBytes = path => Buffer.from(getStoredBytes(path));
 
   async function setBytes(path, bytes) {
     if (fileSystem.isDiskFull) {
@@ -60,8 +62,13 @@ export function createFakeFileSystem({
 
     stat: async path => ({size: getBytes(path).length}),
 
-    async read(path, length, position, encoding) {
-      const bytes = getBytes(path);
+    async read(path, length, requestedPosition, encoding) {
+      const bytes = getStoredBytes(path);
+      // Android converts the position to a 32-bit integer.
+      const position =
+        platform === 'android'
+          ? Math.min(requestedPosition, 2 ** 31 - 1)
+          : requestedPosition;
       if (platform === 'android' && position >= bytes.length) {
         throw createError(
           'RNFS',
@@ -70,7 +77,7 @@ export function createFakeFileSystem({
       }
       const end =
         platform === 'ios' && length === 0 ? bytes.length : position + length;
-      return bytes.toString(encoding, position, end);
+      return Buffer.from(bytes.subarray(position, end)).toString(encoding);
     },
 
     async readDir(directory) {

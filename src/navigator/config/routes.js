@@ -10,6 +10,7 @@ import ProjectFieldsScreen from '../../screens/ProjectFields/ProjectFields.scree
 import ProjectsScreen from '../../screens/Projects/Projects.screen';
 import ProjectSettingsScreen from '../../screens/ProjectSettings/ProjectSettings.screen';
 import RecorderScreen from '../../screens/Recorder/Recorder.screen';
+import RecorderImportScreen from '../../screens/RecorderImport/RecorderImport.screen';
 import RecorderSettingsScreen from '../../screens/RecorderSettings/RecorderSettings.screen';
 import ReportScreen from '../../screens/Report/Report.screen';
 import ReportDetailsScreen from '../../screens/ReportDetails/ReportDetails.screen';
@@ -32,6 +33,7 @@ export const STACK_SCREENS = {
   [ROUTES.ProjectFields]: ProjectFieldsScreen,
   [ROUTES.Projects]: ProjectsScreen,
   [ROUTES.ProjectSettings]: ProjectSettingsScreen,
+  [ROUTES.RecorderImport]: RecorderImportScreen,
   [ROUTES.RecorderSettings]: RecorderSettingsScreen,
   [ROUTES.ReportDetails]: ReportDetailsScreen,
   [ROUTES.ReportPreview]: ReportPreviewScreen,

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
@@ -8,6 +9,7 @@ import TakeSearchBar from '../../components/feature/takes/TakeSearchBar';
 import TakeTable from '../../components/feature/takes/TakeTable';
 import useLayout from '../../hooks/useLayout';
 import useTakeSearch from '../../hooks/useTakeSearch';
+import ROUTES from '../../navigator/config/routeNames';
 import {
   selectDaySummary,
   selectTakesByDayId,
@@ -16,6 +18,7 @@ import styles from './Report.style';
 
 /** The current day's table, with its summary or search bar and the logging buttons. */
 export default function DayLog({day, frameRate, selectedTakeId, onOpenTake}) {
+  const navigation = useNavigation();
   const {isShort, isSplitView} = useLayout();
   const takes = useSelector(state => selectTakesByDayId(state, day.id));
   const {takeCount, circledCount, duplicateTakeIds} = useSelector(state =>
@@ -25,6 +28,8 @@ export default function DayLog({day, frameRate, selectedTakeId, onOpenTake}) {
     useTakeSearch(day);
   const tableProps = {frameRate, duplicateTakeIds, selectedTakeId, onOpenTake};
   const isEmpty = takeCount === 0;
+  const openImport = () =>
+    navigation.navigate(ROUTES.RecorderImport, {dayId: day.id});
 
   const handleTakeLogged = useCallback(
     take => {
@@ -71,6 +76,7 @@ export default function DayLog({day, frameRate, selectedTakeId, onOpenTake}) {
         takeCount={takeCount}
         circledCount={circledCount}
         onOpenSearch={openSearch}
+        onOpenImport={openImport}
       />
       <View style={[styles.tableAndButtons, isShort && styles.sideBySide]}>
         <TakeTable
@@ -81,6 +87,12 @@ export default function DayLog({day, frameRate, selectedTakeId, onOpenTake}) {
               icon="clipboard-text-outline"
               title="No takes yet"
               message="Tap New take when sound rolls. After the first, each take is one tap."
+              secondaryAction={{
+                label: 'Import from recorder',
+                icon: 'tray-arrow-down',
+                isCompact: true,
+                onPress: openImport,
+              }}
             />
           }
           {...tableProps}

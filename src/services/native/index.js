@@ -12,6 +12,7 @@ import {createNativeNetworkStatus} from './networkStatus';
 import {createNativePdfRenderer} from './pdfRenderer';
 import PdfView from './PdfView';
 import {createNativePermissions} from './permissions';
+import {createNativeRecorderFilePicker} from './recorderFilePicker';
 import {createNativeRecorderLink} from './recorderLink';
 import {createSecureStorage} from './secureStorage';
 import VideoView, {canPlayRtsp} from './VideoView';
@@ -36,6 +37,7 @@ export function createNativeServices() {
     PdfView,
     permissions: createNativePermissions(),
     recorderLink: createNativeRecorderLink(),
+    recorderFilePicker: createNativeRecorderFilePicker(),
     secureStorage: createSecureStorage(),
     VideoView,
     wakeLock: createWakeLock(),

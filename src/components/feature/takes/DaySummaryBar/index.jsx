@@ -18,13 +18,14 @@ export default function DaySummaryBar({
   takeCount,
   circledCount,
   onOpenSearch,
+  onOpenImport,
 }) {
   const navigation = useNavigation();
-  const {isNarrow} = useLayout();
+  const {isNarrow, hasTabRail} = useLayout();
   return (
     <View style={styles.bar}>
       <View style={styles.summary}>
-        <Text variant="smallStrong">
+        <Text variant={isNarrow ? 'captionStrong' : 'smallStrong'}>
           {joinDetails(
             formatCount(takeCount, 'take'),
             circledCount > 0 && `${formatNumber(circledCount)}\u00a0circled`,
@@ -33,9 +34,14 @@ export default function DaySummaryBar({
         <ReportStatus dayId={dayId} />
       </View>
       <IconButton icon="magnify" label="Search takes" onPress={onOpenSearch} />
+      <IconButton
+        icon="tray-arrow-down"
+        label="Import from recorder"
+        onPress={onOpenImport}
+      />
       <Button
         label="Generate PDF"
-        icon={isNarrow ? undefined : 'file-pdf-box'}
+        icon={hasTabRail ? 'file-pdf-box' : undefined}
         variant="accent"
         isCompact
         onPress={() => navigation.navigate(ROUTES.ReportPreview, {dayId})}

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {removeWavExtension} from '../../../../domain/wavFileName';
 import Badge from '../../../common/Badge';
 import Icon from '../../../common/Icon';
 import Text from '../../../common/Text';
@@ -23,7 +24,7 @@ export default function TakeDetails({take, badges, isWide}) {
       numberOfLines={1}
       ellipsizeMode="head"
       style={isWide ? columns.file : styles.narrowFile}>
-      {isWide ? take.fileName : take.fileName.replace(/\.wav$/i, '')}
+      {isWide ? take.fileName : removeWavExtension(take.fileName)}
     </Text>
   );
   const note = (
