@@ -9,7 +9,7 @@ test('an automatic take keeps its new slate through a link loss and a reload', a
   await connectBridge(app);
   await app.pressButton('Record');
   await app.pressTab('Report');
-  await app.pressButton('Next slate, this take');
+  await app.pressButton('Next slate, for this take');
 
   await app.setFault('bridgeOutOfRange');
   await expect(app.getText(/^Recorder disconnected/)).toBeVisible();

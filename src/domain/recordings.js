@@ -9,13 +9,6 @@ export function getRecordingId({sessionId, number}) {
   return `${sessionId}-${number}`;
 }
 
-/** Returns how many recordings began after `previousRecording`, which can be null, up to `recording`. */
-export function countRecordingsSince(previousRecording, recording) {
-  return previousRecording?.sessionId === recording.sessionId
-    ? recording.number - previousRecording.number
-    : recording.number;
-}
-
 /** Returns a timecode of `recording` as text that is valid at the project's `frameRate`. */
 function convertTimecode(recording, frameIndex, frameRate) {
   const anchor = {frameIndex, frameRate: recording.frameRate, timestampMs: 0};

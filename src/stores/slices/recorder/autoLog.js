@@ -1,6 +1,5 @@
 import {TRANSPORT} from '../../../constants/recorder';
 import {
-  countRecordingsSince,
   getEndTimecode,
   getRecordingTakeFields,
 } from '../../../domain/recordings';
@@ -20,6 +19,21 @@ import {copyTracksToTemplate} from '../trackTemplates/thunks';
 import {ensureLogDay} from './logDay';
 import {selectIsMadeDuringConnection, selectTakeOfRecording} from './selectors';
 import {addMissedRecordings, NOTICE, showNotice} from '.';
+
+const MAX_SESSION_COUNT = 8;
+
+const selectLastRecording = (state, sessionId) =>
+  selectSettings(state).lastRecordings.find(
+    entry => entry.sessionId === sessionId,
+  );
+
+const saveLastRecording = entry => (dispatch, getState) => {
+  const otherEntries = selectSettings(getState()).lastRecordings.filter(
+    ({sessionId}) => sessionId !== entry.sessionId,
+  );
+  const lastRecordings = [entry, ...otherEntries].slice(0, MAX_SESSION_COUNT);
+  dispatch(updateSettings({lastRecordings}));
+};
 
 const selectFrameRateOfDay = (state, dayId) =>
   selectProjectById(state, selectDayById(state, dayId).projectId).frameRate;
@@ -64,7 +78,7 @@ const logRecordingStart =
     if (!day) {
       return null;
     }
-    // The take exists if the app ended between the write of its row and that of `lastRecording`.
+    // The take exists if the app ended between the write of its row and that of `lastRecordings`.
     if (!selectTakeOfRecording(getState(), day.id, recording)) {
       const newestTake = selectNewestTake(getState(), day.id);
       dispatch(
@@ -77,10 +91,10 @@ const logRecordingStart =
   };
 
 const handleNewRecording =
-  (recording, {recordingCount, isLoggable}) =>
+  (recording, {newRecordingCount, isLoggable}) =>
   (dispatch, getState) => {
     const {isAutoLogEnabled} = selectSettings(getState());
-    const missedCount = isLoggable ? recordingCount - 1 : recordingCount;
+    const missedCount = isLoggable ? newRecordingCount - 1 : newRecordingCount;
     // After a missed recording, a take that was added by hand can belong to that one.
     const canFillNewestTake = missedCount === 0;
     const dayId =
@@ -89,18 +103,14 @@ const handleNewRecording =
         : null;
 
     const {sessionId, number} = recording;
-    dispatch(
-      updateSettings({
-        lastRecording: {sessionId, number, dayId, hasEnded: false},
-      }),
-    );
+    dispatch(saveLastRecording({sessionId, number, dayId, hasEnded: false}));
     if (isAutoLogEnabled && missedCount > 0) {
       dispatch(addMissedRecordings(missedCount));
     }
   };
 
 const handleRecordingEnd = recording => (dispatch, getState) => {
-  const {lastRecording} = selectSettings(getState());
+  const lastRecording = selectLastRecording(getState(), recording.sessionId);
   if (lastRecording.hasEnded) {
     return;
   }
@@ -113,7 +123,7 @@ const handleRecordingEnd = recording => (dispatch, getState) => {
     );
     dispatch(updateTake({dayId, takeId: take.id, changes: {endTc}}));
   }
-  dispatch(updateSettings({lastRecording: {...lastRecording, hasEnded: true}}));
+  dispatch(saveLastRecording({...lastRecording, hasEnded: true}));
 };
 
 /**
@@ -125,14 +135,15 @@ export const logRecorderState =
   ({transport, recording}, {isFirstState}) =>
   (dispatch, getState) => {
     const isRolling = transport === TRANSPORT.recording;
-    const {lastRecording} = selectSettings(getState());
-    const recordingCount = countRecordingsSince(lastRecording, recording);
-    if (recording.number === 0 || recordingCount < 0) {
+    const lastRecording = selectLastRecording(getState(), recording.sessionId);
+    const newRecordingCount = recording.number - (lastRecording?.number ?? 0);
+    if (recording.number === 0 || newRecordingCount < 0) {
       return;
     }
-    if (recordingCount > 0) {
-      const isLoggable = isRolling || (!isFirstState && recordingCount === 1);
-      dispatch(handleNewRecording(recording, {recordingCount, isLoggable}));
+    if (newRecordingCount > 0) {
+      const isLoggable =
+        isRolling || (!isFirstState && newRecordingCount === 1);
+      dispatch(handleNewRecording(recording, {newRecordingCount, isLoggable}));
     }
     if (!isRolling) {
       dispatch(handleRecordingEnd(recording));

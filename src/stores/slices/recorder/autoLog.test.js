@@ -143,6 +143,20 @@ it('adds no take for playback', async () => {
   expect(getTakes()).toEqual([]);
 });
 
+it('reports no missed recording on return to an earlier bridge session', async () => {
+  const {bridge, recorderLink, getTakes, store} = await openConnectedStore();
+  recordTake(bridge);
+  const {recording} = recorderLink.getStatus().recorder;
+  bridge.startNewSession();
+  recordTake(bridge);
+  bridge.updateState({recording});
+
+  expect(getTakes()).toHaveLength(2);
+  expect(store.getState().recorder.notices).not.toHaveProperty(
+    'missedRecordings',
+  );
+});
+
 it('logs one take for each recording among malformed packets', async () => {
   const {bridge, getTakes} = await openConnectedStore();
   const malformedPacket = fc

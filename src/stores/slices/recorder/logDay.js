@@ -23,7 +23,10 @@ const selectShootingDay = (state, projectId) =>
 
 /** The shooting day of the project that this connection has been logging to. */
 function selectConnectionDay(state) {
-  const day = selectDayById(state, selectSettings(state).lastRecording?.dayId);
+  const day = selectDayById(
+    state,
+    selectSettings(state).lastRecordings[0]?.dayId,
+  );
   return day &&
     selectIsMadeDuringConnection(state, selectNewestTake(state, day.id))
     ? selectShootingDay(state, day.projectId)

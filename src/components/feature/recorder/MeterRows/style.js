@@ -10,7 +10,12 @@ const row = {
 
 export default StyleSheet.create({
   card: {flexShrink: 1, padding: 0, gap: 0},
-  row: {...row, borderBottomWidth: 1, borderBottomColor: colors.border},
+  row: {
+    ...row,
+    paddingVertical: 2,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   scaleRow: {...row, paddingVertical: spacing.xs},
   heading: {
     width: '36%',

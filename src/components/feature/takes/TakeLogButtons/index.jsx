@@ -13,7 +13,7 @@ function TakeLogButtons({day, onTakeLogged}) {
   const {isShort} = useLayout();
   const logging = useTakeLogging(day, onTakeLogged);
   const {hasTakes, scenePrompt, trackPrompt} = logging;
-  const relabelDetail = logging.hasRollingTake ? 'this take' : undefined;
+  const relabelDetail = logging.hasRollingTake ? 'for this take' : undefined;
   const secondaryStyle = !isShort && styles.secondaryButton;
 
   return (
