@@ -26,8 +26,21 @@ function createTicker(intervalMs) {
 
 const TICKERS = {frame: createTicker(33), second: createTicker(1000)};
 
+let batchTimeMs = null;
+
+/** `Date.now()`, held constant during one batch of renders, so that synchronized timecodes show the same frame. */
+function getBatchTimeMs() {
+  if (batchTimeMs === null) {
+    batchTimeMs = Date.now();
+    Promise.resolve().then(() => {
+      batchTimeMs = null;
+    });
+  }
+  return batchTimeMs;
+}
+
 /**
- * Returns `getValue(Date.now())`, and renders again when that value changes.
+ * Returns `getValue(nowMs)`, and renders again when that value changes.
  * It is checked each `resolution` ('frame' or 'second'), and only while the
  * screen is focused. `getValue` returns a primitive or a stable reference.
  */
@@ -37,10 +50,10 @@ export default function useClockValue(
 ) {
   const isTicking = useIsFocused() && isEnabled;
   const [, forceRender] = useReducer(renderCount => renderCount + 1, 0);
-  const value = getValue(Date.now());
+  const value = getValue(getBatchTimeMs());
 
   const handleTick = useEffectEvent(() => {
-    if (getValue(Date.now()) !== value) {
+    if (getValue(getBatchTimeMs()) !== value) {
       forceRender();
     }
   });

@@ -5,7 +5,7 @@ import MenuSheet from '../../../common/MenuSheet';
 const JAM_ON_ITEM = {
   icon: 'sync',
   title: 'Turn on continuous jam',
-  subtitle: 'It follows the master unit’s timecode and frame rate.',
+  subtitle: 'It follows the master unit.',
 };
 const JAM_OFF_ITEM = {
   icon: 'sync-off',

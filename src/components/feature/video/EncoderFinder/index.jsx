@@ -1,13 +1,17 @@
+import {View} from 'react-native';
+import {formatCount} from '../../../../domain/formats';
 import useServices from '../../../../hooks/useServices';
-import BottomActions from '../../../common/BottomActions';
-import Button from '../../../common/Button';
 import EmptyState from '../../../common/EmptyState';
-import ScrollContent from '../../../common/ScrollContent';
-import Text from '../../../common/Text';
 import EncoderList from '../EncoderList';
 import {getNetworkDeniedProps} from '../networkDeniedProps';
+import styles from './style';
 
-function getSearchStateProps({isScanning, hasSearchTimedOut, startSearch}) {
+function getSearchStateProps({
+  encoders,
+  isScanning,
+  hasSearchTimedOut,
+  startSearch,
+}) {
   if (!isScanning) {
     return {
       icon: 'video-wireless-outline',
@@ -15,6 +19,12 @@ function getSearchStateProps({isScanning, hasSearchTimedOut, startSearch}) {
       message:
         'Watch the camera’s frame from your cart. Join the video encoder’s Wi-Fi first.',
       action: {label: 'Find encoders', onPress: startSearch},
+    };
+  }
+  if (encoders.length > 0) {
+    return {
+      icon: 'video-check-outline',
+      title: `${formatCount(encoders.length, 'encoder')} found`,
     };
   }
   if (hasSearchTimedOut) {
@@ -36,30 +46,19 @@ function getSearchStateProps({isScanning, hasSearchTimedOut, startSearch}) {
 /** The Video tab without a stream. `encoder` is a `useEncoder` result. */
 export default function EncoderFinder({encoder, onEnterAddress}) {
   const {permissions} = useServices();
-  const addressAction = {label: 'Enter address', onPress: onEnterAddress};
 
   if (encoder.isNetworkDenied) {
     return <EmptyState {...getNetworkDeniedProps(permissions)} />;
   }
-  if (encoder.encoders.length === 0) {
-    return (
-      <EmptyState
-        {...getSearchStateProps(encoder)}
-        secondaryAction={addressAction}
-      />
-    );
-  }
   return (
-    <>
-      <ScrollContent>
-        <Text role="heading" variant="cardTitle">
-          Choose an encoder
-        </Text>
-        <EncoderList encoder={encoder} />
-      </ScrollContent>
-      <BottomActions>
-        <Button icon="keyboard-outline" {...addressAction} />
-      </BottomActions>
-    </>
+    <EmptyState
+      {...getSearchStateProps(encoder)}
+      secondaryAction={{label: 'Enter address', onPress: onEnterAddress}}>
+      {encoder.encoders.length > 0 && (
+        <View style={styles.list}>
+          <EncoderList encoder={encoder} />
+        </View>
+      )}
+    </EmptyState>
   );
 }
