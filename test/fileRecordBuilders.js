@@ -1,3 +1,4 @@
+import {createDocumentRecord} from '../src/domain/documents';
 import {createFilePath, createId, createTimestamp} from '../src/domain/records';
 import {buildTake, DAY_ID, PROJECT_ID} from './builders';
 
@@ -19,17 +20,15 @@ export function buildTakeWithMemo(fields) {
 }
 
 export function buildDocument({projectId = PROJECT_ID, ...fields} = {}) {
-  return {
-    id: createId(),
+  return createDocumentRecord({
     projectId,
     dayId: null,
     kind: 'script',
     title: 'Shooting script',
     filePath: createFilePath(projectId, 'documents', 'pdf'),
     pages: 96,
-    currentPage: 1,
     ...fields,
-  };
+  });
 }
 
 export function buildReport({projectId = PROJECT_ID, ...fields} = {}) {

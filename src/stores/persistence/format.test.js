@@ -73,6 +73,7 @@ describe('the version 1 fixture', () => {
     ['day', buildDay(), () => state.days['day-1']],
     ['take', buildTake(), () => state.takes['day-1'][0]],
     ['track', buildTracks('Boom')[0], () => state.takes['day-1'][0].tracks[0]],
+    ['document', buildDocument(), () => state.documents['document-script']],
     ['cast member', buildCastMember(), () => state.cast[PROJECT_ID][0]],
     [
       'abbreviation',
