@@ -85,13 +85,15 @@ describe('launch', () => {
     expectTakeRow();
   });
 
-  it('shows the time of a Retry that fails', async () => {
+  it('shows the time and the error of a Retry that fails', async () => {
     keyValueStorage.isReadFailing = true;
     await startApp();
 
     await pressButton('Retry');
 
-    expect(screen.getByText('Tried again at 14:32:00')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Tried again at 14:32:00 · Details: disk I/O error'),
+    ).toBeOnTheScreen();
   });
 
   it.each([

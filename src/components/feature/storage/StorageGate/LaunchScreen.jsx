@@ -1,6 +1,7 @@
 import {format} from 'date-fns/format';
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
+import {joinDetails} from '../../../../domain/formats';
 import {selectLoadFailure} from '../../../../stores/slices/storageStatus/selectors';
 import {retryLoad} from '../../../../stores/slices/storageStatus/thunks';
 import Banner from '../../../common/Banner';
@@ -26,6 +27,10 @@ export default function LaunchScreen() {
     dispatch(retryLoad());
   }
 
+  const details = joinDetails(
+    retryTime && `Tried again at ${format(retryTime, 'HH:mm:ss')}`,
+    loadFailure.detail && `Details: ${loadFailure.detail}`,
+  );
   return (
     <Screen>
       <EmptyState
@@ -33,23 +38,19 @@ export default function LaunchScreen() {
         action={{label: 'Retry', onPress: handleRetry}}>
         <Banner
           icon="shield-check-outline"
-          message="Nothing has been overwritten. Don’t delete the app: that would delete your takes too."
+          message="Nothing was overwritten. Don’t delete the app: it holds your takes."
           style={styles.warning}
         />
-        {Boolean(loadFailure.detail) && (
+        {Boolean(details) && (
           <Text
             selectable
+            aria-live="polite"
             variant="caption"
             color="textSecondary"
             isCentered
             numberOfLines={3}
-            style={styles.detail}>
-            Details: {loadFailure.detail}
-          </Text>
-        )}
-        {retryTime && (
-          <Text role="alert" variant="caption" color="textSecondary">
-            Tried again at {format(retryTime, 'HH:mm:ss')}
+            style={styles.details}>
+            {details}
           </Text>
         )}
       </EmptyState>

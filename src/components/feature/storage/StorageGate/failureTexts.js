@@ -5,7 +5,7 @@ export default {
     icon: 'database-alert-outline',
     title: 'Can’t read your projects',
     message:
-      'This device’s storage reported an error. If Retry doesn’t help, free up some space and restart the device.',
+      'Storage reported an error. If Retry doesn’t help, free up space and restart the device.',
   },
   [LOAD_FAILURE.timeout]: {
     icon: 'database-clock-outline',

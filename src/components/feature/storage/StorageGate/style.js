@@ -22,5 +22,5 @@ export default StyleSheet.create({
     gap: spacing.sm,
   },
   warning: {...textColumn, marginTop: spacing.sm},
-  detail: textColumn,
+  details: textColumn,
 });
