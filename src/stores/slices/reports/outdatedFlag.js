@@ -20,7 +20,9 @@ function isPrintedCastChanged(previous, next) {
         previous.castById[castMemberId]?.[field] !==
         next.castById[castMemberId]?.[field],
     );
-  const renamedIds = new Set(Object.keys(previous.castById).filter(isRenamed));
+  const renamedIds = new Set(
+    getChangedKeys(previous.castById, next.castById).filter(isRenamed),
+  );
   return (
     renamedIds.size > 0 &&
     next.takes.some(take =>
