@@ -87,7 +87,7 @@ export default function ConnectionView() {
             ? 'No bridge connected'
             : 'Recorder disconnected'
         }
-        message={`Waiting for ${bridge.name}. Check that it’s on and in range, and that the recorder maker’s own app is closed.`}
+        message={`Waiting for ${bridge.name}. Keep it on and in range, with the recorder maker’s app closed.`}
         action={scanAction}
         secondaryAction={{
           label: 'Forget bridge',

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Linking, Platform} from 'react-native';
 import {
   buildCastMember,
   buildProject,
@@ -64,6 +65,19 @@ describe('without a bridge', () => {
     await pressButton('Scan');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('opens the Bluetooth page on Android when Bluetooth is off', async () => {
+    const {fakes} = await openRecorderTab();
+    fakes.bleManager.setState('PoweredOff');
+    await pressButton('Scan');
+    const platformOverride = jest.replaceProperty(Platform, 'OS', 'android');
+    await pressButton('Settings');
+    platformOverride.restore();
+
+    expect(Linking.sendIntent).toHaveBeenCalledWith(
+      'android.settings.BLUETOOTH_SETTINGS',
+    );
   });
 
   it('mentions the maker’s app after a failed connection', async () => {

@@ -1,5 +1,6 @@
 import {ScrollView, View} from 'react-native';
 import Card from '../../../common/Card';
+import Text from '../../../common/Text';
 import ArmButton from '../../tracks/ArmButton';
 import TrackNumber from '../../tracks/TrackNumber';
 import LevelMeter from '../LevelMeter';
@@ -9,6 +10,7 @@ import styles from './style';
 
 /** A horizontal meter for each track. The rows scroll above a fixed scale. */
 export default function MeterRows({tracks, onToggleArm}) {
+  const armedCount = tracks.filter(track => track.isArmed).length;
   return (
     <Card isPadded style={styles.card}>
       <ScrollView
@@ -31,7 +33,15 @@ export default function MeterRows({tracks, onToggleArm}) {
         ))}
       </ScrollView>
       <View style={styles.scaleRow}>
-        <View style={styles.heading} />
+        <View style={styles.heading}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={1}
+            numberOfLines={1}>
+            {armedCount}/{tracks.length} armed
+          </Text>
+        </View>
         <Scale />
         <View style={styles.armColumn} />
       </View>

@@ -14,7 +14,7 @@ function TakeLogButtons({day, onTakeLogged}) {
   const logging = useTakeLogging(day, onTakeLogged);
   const {hasTakes, scenePrompt, trackPrompt} = logging;
   const relabelDetail = logging.hasRollingTake ? 'for this take' : undefined;
-  const secondaryStyle = !isShort && styles.secondaryButton;
+  const secondaryStyle = isShort ? styles.columnButton : styles.secondaryButton;
 
   return (
     <View style={isShort ? styles.column : styles.row}>
@@ -39,7 +39,7 @@ function TakeLogButtons({day, onTakeLogged}) {
         detail={hasTakes ? formatTakeLabel(logging.nextLabel) : undefined}
         icon={hasTakes ? undefined : 'plus'}
         variant="primary"
-        style={!isShort && styles.primaryButton}
+        style={isShort ? styles.columnButton : styles.primaryButton}
         onPress={logging.logNextTake}
       />
       {scenePrompt.subject && (
