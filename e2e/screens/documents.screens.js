@@ -37,8 +37,10 @@ test('documents, import', async ({app}) => {
   await app.openSeedProject();
   await app.pressTab('Documents');
   await pickDocument(app, 'IMG_2041.pdf', PNG_SIGNATURE);
+  await expect(app.getText('is not a PDF')).toBeVisible();
   await app.captureScreen('documents-not-a-pdf');
   await pickDocument(app, 'NR_Call_Sheet_Day_12_v2.pdf', buildNumberedPdf(2));
+  await expect(app.getField('Title')).toBeVisible();
   await app.captureScreen('documents-import');
   await app.pressButton(/^Day, /);
   await app.captureScreen('documents-import-day');
