@@ -28,16 +28,17 @@ async function limitUploadRate(page) {
   return () => setUploadRate(-1);
 }
 
-test.beforeEach(async ({app}) => {
+async function openPreview(app, seed = 'sample') {
   app.expectedConsolePatterns.push(UNAUTHORIZED_PATTERN, /ERR_FAILED/);
-  await app.openSeedProject();
+  await app.openSeedProject({seed});
   await openReportPreview(app);
-});
+}
 
 test('upload states', async ({app, page}) => {
+  await openPreview(app);
   const removeRateLimit = await limitUploadRate(page);
   await signInAndUpload(app);
-  await captureState(app, 'delivery-uploading', /^([3-9]\d|100)%$/);
+  await captureState(app, 'delivery-uploading', /^\d{2,}%$/);
   await removeRateLimit();
   await captureState(app, 'delivery-uploaded', 'Share link');
 
@@ -54,6 +55,7 @@ test('upload states', async ({app, page}) => {
 });
 
 test('mail recipient', async ({app}) => {
+  await openPreview(app);
   await app.pressButton('Mail recipient');
   await app.fillField('Recipient', 'post@harbourlight.example');
   await app.captureScreen('delivery-recipient-sheet');
@@ -62,6 +64,7 @@ test('mail recipient', async ({app}) => {
 });
 
 test('cloud account states', async ({app, page}) => {
+  await openPreview(app);
   await app.pressButton('Cloud account');
   await app.captureScreen('cloud-signed-out');
 
@@ -89,4 +92,18 @@ test('cloud account states', async ({app, page}) => {
   await captureState(app, 'cloud-invalid-folder', /^Folder names/);
   await app.pressButton('Disconnect');
   await app.captureScreen('cloud-disconnect');
+});
+
+test('long names', async ({app}) => {
+  await openPreview(app, 'long');
+  await app.pressButton('Mail recipient');
+  await app.fillField(
+    'Recipient',
+    `${'post-production.'.repeat(5)}sound@example.com`,
+  );
+  await app.pressButton('Save');
+  await signInAndUpload(app);
+  await captureState(app, 'delivery-uploaded-long', 'Share link');
+  await app.pressButton('Cloud account');
+  await captureState(app, 'cloud-connected-long', /^Connected$/);
 });

@@ -1,17 +1,11 @@
 import {useForm} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {
-  CLOUD_FAILURE,
-  getCloudFailureMessage,
-} from '../domain/delivery/cloudFailure';
+import {getSignInFailureMessage} from '../domain/delivery/cloudFailure';
 import {connectAccount} from '../stores/slices/delivery/accountThunks';
 import useSettings from './useSettings';
 
-const UNREACHABLE_MESSAGE =
-  'Server not reachable. Check the address and your connection.';
-
-/** `failureMessage` describes a failure that belongs to no single field. */
+/** `failureMessage` says why the last request failed. */
 export default function useSignInForm({uploadDayId, onSignedIn}) {
   const dispatch = useDispatch();
   const {serverAddress, cloudEmail} = useSettings().settings;
@@ -19,16 +13,6 @@ export default function useSignInForm({uploadDayId, onSignedIn}) {
     defaultValues: {serverAddress, email: cloudEmail, password: ''},
   });
   const {errors, isSubmitting} = form.formState;
-
-  function showFailure(failure) {
-    const message =
-      failure === CLOUD_FAILURE.noConnection
-        ? UNREACHABLE_MESSAGE
-        : getCloudFailureMessage(failure);
-    const fieldName =
-      failure === CLOUD_FAILURE.wrongCredentials ? 'password' : 'root';
-    form.setError(fieldName, {message});
-  }
 
   const submitForm = form.handleSubmit(async values => {
     Keyboard.dismiss();
@@ -38,7 +22,7 @@ export default function useSignInForm({uploadDayId, onSignedIn}) {
       form.reset({...values, email: '', password: ''});
       onSignedIn();
     } catch (error) {
-      showFailure(error.failure);
+      form.setError('root', {message: getSignInFailureMessage(error.failure)});
     }
   });
 

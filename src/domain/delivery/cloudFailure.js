@@ -13,11 +13,9 @@ export const CLOUD_FAILURE = {
   serverError: 'serverError',
 };
 
-const MESSAGES = {
+const UPLOAD_MESSAGES = {
   noConnection: 'No connection',
   timeout: 'The server took too long to answer',
-  wrongCredentials: 'Wrong mail address or password.',
-  tooManyAttempts: 'Too many wrong passwords. Try again in 15 minutes.',
   loginExpired: 'Sign in again to finish the upload',
   unknownServer:
     'That isn’t your cloud server answering. Check the server address, and whether this Wi-Fi needs a login.',
@@ -28,6 +26,14 @@ const MESSAGES = {
   serverError: 'The server has a problem. Try again in a moment.',
 };
 
+const SIGN_IN_MESSAGES = {
+  ...UPLOAD_MESSAGES,
+  noConnection: 'Server not reachable. Check the address and your connection.',
+  wrongCredentials: 'Wrong mail address or password.',
+  tooManyAttempts: 'Too many wrong passwords. Try again in 15 minutes.',
+  loginExpired: 'The server refused the sign-in. Check its address.',
+};
+
 /** The rejection of every CloudFolder method. `failure` is a CLOUD_FAILURE. */
 export class CloudError extends Error {
   constructor(failure, options) {
@@ -36,5 +42,6 @@ export class CloudError extends Error {
   }
 }
 
-/** Returns the message for the user. */
-export const getCloudFailureMessage = failure => MESSAGES[failure];
+export const getUploadFailureMessage = failure => UPLOAD_MESSAGES[failure];
+
+export const getSignInFailureMessage = failure => SIGN_IN_MESSAGES[failure];

@@ -30,7 +30,7 @@ function AppSummary() {
         Tailslate
       </Text>
       <Text variant="small" color="textSecondary" isCentered>
-        Sound reports and recorder control for location mixers
+        Sound reports for location mixers
       </Text>
       <View>
         <Badge label={`Version ${version}`} tone="accent" isUppercase={false} />

@@ -58,6 +58,16 @@ it('sends no password to a public HTTP address', async () => {
   expect(server.requests).toEqual([]);
 });
 
+it('masks the password until Show password is pressed', async () => {
+  await openCloudAccount();
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+  await pressButton('Show password');
+  expect(screen.getByLabelText('Password')).toHaveProp(
+    'secureTextEntry',
+    false,
+  );
+});
+
 it('reports a wrong password', async () => {
   await openCloudAccount();
   await signIn({password: 'wrong'});

@@ -6,8 +6,6 @@ const REQUEST_TIMEOUT_MS = 30_000;
 /** @type {Partial<Record<import('../../api/schema').components['schemas']['ErrorCode'], string>>} */
 const FAILURES_BY_CODE = {
   invalid_credentials: CLOUD_FAILURE.wrongCredentials,
-  invalid_access_token: CLOUD_FAILURE.loginExpired,
-  invalid_refresh_token: CLOUD_FAILURE.loginExpired,
   too_many_attempts: CLOUD_FAILURE.tooManyAttempts,
   invalid_path: CLOUD_FAILURE.invalidPath,
   path_conflict: CLOUD_FAILURE.invalidPath,
@@ -16,15 +14,12 @@ const FAILURES_BY_CODE = {
   invalid_request: CLOUD_FAILURE.serverError,
 };
 
-// A reverse proxy sends these statuses without an error code.
-function getFailureOfStatus(status) {
-  if (status === 413) {
-    return CLOUD_FAILURE.fileTooLarge;
-  }
-  return status === 429 || status >= 500
-    ? CLOUD_FAILURE.serverError
-    : CLOUD_FAILURE.unknownServer;
-}
+// For a response without one of those codes, such as that of a reverse proxy.
+const FAILURES_BY_STATUS = {
+  401: CLOUD_FAILURE.loginExpired,
+  413: CLOUD_FAILURE.fileTooLarge,
+  429: CLOUD_FAILURE.serverError,
+};
 
 function getFailure(error) {
   if (error instanceof CloudError) {
@@ -37,7 +32,11 @@ function getFailure(error) {
     return CLOUD_FAILURE.noConnection;
   }
   const {data, status} = error.response;
-  return FAILURES_BY_CODE[data?.code] ?? getFailureOfStatus(status);
+  return (
+    FAILURES_BY_CODE[data?.code] ??
+    FAILURES_BY_STATUS[status] ??
+    (status >= 500 ? CLOUD_FAILURE.serverError : CLOUD_FAILURE.unknownServer)
+  );
 }
 
 /**

@@ -2,7 +2,7 @@ import {isSameAccount} from '../../../domain/delivery/cloudAccount';
 import {
   CLOUD_FAILURE,
   CloudError,
-  getCloudFailureMessage,
+  getUploadFailureMessage,
 } from '../../../domain/delivery/cloudFailure';
 import {getUploadPath} from '../../../domain/delivery/uploadPath';
 import {updateReportUpload} from '../reports';
@@ -77,7 +77,7 @@ const trackUpload = report => async dispatch => {
     }
     saveChanges({
       uploadState: 'failed',
-      error: getCloudFailureMessage(failure),
+      error: getUploadFailureMessage(failure),
       isSignInNeeded,
     });
   }

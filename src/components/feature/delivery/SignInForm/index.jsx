@@ -6,21 +6,19 @@ import FormTextField from '../../../common/Form/FormTextField';
 import Section from '../../../common/Section';
 import {ADDRESS_INPUT_PROPS} from '../../network/addressInputProps';
 import {MAIL_INPUT_PROPS} from '../mailInputProps';
-
-const MAX_PASSWORD_LENGTH = 256;
+import PasswordField from './PasswordField';
 
 const getAddressError = text =>
   getServerAddressError(text, {isDebugBuild: __DEV__});
-const getPasswordError = text => (text === '' ? 'Type your password.' : null);
 
 /** The fields of `signIn`, which is the result of `useSignInForm`. */
-export default function SignInForm({signIn}) {
+export default function SignInForm({title, signIn}) {
   const {form, isSubmitting, submitForm} = signIn;
   return (
     <FormProvider {...form}>
       <FormSubmitContext value={submitForm}>
         <Section
-          title="Account"
+          title={title}
           footnote="Whoever runs your production’s server gives you these.">
           <FormTextField
             {...ADDRESS_INPUT_PROPS}
@@ -41,17 +39,7 @@ export default function SignInForm({signIn}) {
             readOnly={isSubmitting}
             getError={getMailAddressError}
           />
-          <FormTextField
-            name="password"
-            label="Password"
-            secureTextEntry
-            autoCapitalize="none"
-            autoComplete="current-password"
-            returnKeyType="go"
-            maxLength={MAX_PASSWORD_LENGTH}
-            readOnly={isSubmitting}
-            getError={getPasswordError}
-          />
+          <PasswordField isReadOnly={isSubmitting} />
         </Section>
       </FormSubmitContext>
     </FormProvider>
