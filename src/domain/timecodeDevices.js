@@ -47,15 +47,6 @@ export function formatOffset({offsetFrames, frameRate}) {
   );
 }
 
-/** True when continuous jam is on for every device that is not stale, and there is one. */
-export function areAllDevicesJammed(devices, nowMs) {
-  const liveDevices = devices.filter(device => !isDeviceStale(device, nowMs));
-  return (
-    liveDevices.length > 0 &&
-    liveDevices.every(device => device.jamState !== 'off')
-  );
-}
-
 /** `3 locked · 1 to check`. `frameRate` is the project's. */
 export function summarizeDevices(devices, frameRate, nowMs) {
   const lockedCount = devices.filter(
@@ -66,7 +57,7 @@ export function summarizeDevices(devices, frameRate, nowMs) {
       isDeviceStale(device, nowMs) ||
       isBatteryLow(device.battery) ||
       device.frameRate !== frameRate ||
-      device.offsetFrames !== 0,
+      Boolean(device.offsetFrames),
   ).length;
   return joinDetails(
     `${lockedCount} locked`,

@@ -19,6 +19,7 @@ import styles from './Timecode.style';
 import TimecodeBanner from './TimecodeBanner';
 
 const WINDOW_WIDTH_PER_COLUMN = 360;
+const CLOCK_PANE_MIN_WINDOW_WIDTH = 760;
 
 export default function TimecodeScreen() {
   const {frameRate} = useActiveProject().project;
@@ -31,6 +32,8 @@ export default function TimecodeScreen() {
   );
   const {isShort} = useLayout();
   const {width} = useWindowDimensions();
+  // A phone in landscape has the clock beside the devices instead of above them.
+  const hasClockPane = isShort && width >= CLOCK_PANE_MIN_WINDOW_WIDTH;
   const columnCount = isShort
     ? 1
     : Math.max(1, Math.floor(width / WINDOW_WIDTH_PER_COLUMN));
@@ -47,19 +50,19 @@ export default function TimecodeScreen() {
         master={masterUnit.connectedMaster}
         manualClock={manualClock}
         isLarge={columnCount > 1}
+        style={hasClockPane && styles.paneClockCard}
         onEdit={timecodeChange.openSheet}
         onSetFromClock={timecodeChange.setFromClock}
       />
       {manualClock && <ManualClockCard manualClock={manualClock} />}
     </>
   );
-  // A phone in landscape has the clock beside the devices instead of above them.
-  const header = isShort ? null : clockPanel;
+  const header = hasClockPane ? null : clockPanel;
 
   return (
     <TabScreen>
       <View style={styles.panes}>
-        {isShort && (
+        {hasClockPane && (
           <View style={styles.clockPane}>
             <ScrollContent contentStyle={styles.clockPaneContent}>
               {clockPanel}
@@ -91,6 +94,7 @@ export default function TimecodeScreen() {
         currentAddress={masterUnit.address}
         isNetworkDenied={isNetworkDenied}
         onConnect={masterUnit.connect}
+        onForget={masterUnit.disconnect}
         onClose={masterSheet.close}
       />
       <TimecodeSheet {...timecodeChange.sheetProps} />

@@ -71,6 +71,14 @@ describe('connection', () => {
     expect(screen.getByText('Master unit not reachable')).toBeOnTheScreen();
   });
 
+  it('forgets a master that does not answer', async () => {
+    await openTimecodeTab({settings: {masterAddress: '192.0.2.99'}});
+    await advanceTime(5000);
+    await pressButton('Change unit');
+    await pressButton('Forget unit');
+    expect(screen.getByText('No master unit connected')).toBeOnTheScreen();
+  });
+
   it('shows every device as stale when the master is lost', async () => {
     const {fakes} = await openConnectedTimecodeTab();
     fakes.masterUnit.isSilent = true;
@@ -99,7 +107,7 @@ describe('connection', () => {
     const {fakes} = await openTimecodeTab();
     fakes.bonjour.isDenied = true;
     await pressButton('Connect');
-    await pressButton('Open settings');
+    await pressButton('Settings');
     expect(fakes.permissionLibrary.openSettingsCount).toBe(1);
   });
 });
@@ -130,6 +138,18 @@ describe('devices', () => {
     expect(
       screen.getByText(/runs at 25 fps, but this project is 24 fps/),
     ).toBeOnTheScreen();
+  });
+
+  it('draws synchronized devices on one frame when rendering is slow', async () => {
+    await openConnectedTimecodeTab();
+    await pressTab('Report');
+    let nowMs = Date.now();
+    const nowSpy = jest
+      .spyOn(Date, 'now')
+      .mockImplementation(() => (nowMs += 40));
+    await pressTab('Timecode');
+    nowSpy.mockRestore();
+    expect(screen.getAllByText(getClock().props.children)).toHaveLength(4);
   });
 
   it('holds the last timecode of a stale device', async () => {
@@ -167,7 +187,8 @@ describe('devices', () => {
   it('turns jam off for all devices', async () => {
     await openConnectedTimecodeTab();
     await pressButton('Jam all');
-    await pressButton('Stop jam');
+    await pressButton('Master unit options');
+    await pressButton('Turn off jam on all devices');
     expect(screen.getAllByText('Jam off')).toHaveLength(3);
   });
 

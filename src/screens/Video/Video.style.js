@@ -15,7 +15,7 @@ export default StyleSheet.create({
     marginBottom: spacing.md,
   },
   panel: {flexShrink: 1},
-  sidePanel: {width: 300},
+  sidePanel: {width: '40%', minWidth: 250},
   bottomPanel: {height: 176},
   panelContent: {maxWidth: '100%'},
 });

@@ -7,7 +7,7 @@ export default function LocalNetworkBanner() {
     <Banner
       icon="wifi-lock"
       message="Local network access is off"
-      action={{label: 'Open settings', onPress: permissions.openSettings}}
+      action={{label: 'Settings', onPress: permissions.openSettings}}
     />
   );
 }

@@ -27,13 +27,14 @@ export default function ClockCard({
   master,
   manualClock,
   isLarge,
+  style,
   onEdit,
   onSetFromClock,
 }) {
   const anchor = master?.anchor ?? manualClock;
   const {label, dotColor, color} = getSourceAppearance(master, manualClock);
   return (
-    <Card isPadded style={styles.card}>
+    <Card isPadded style={[styles.card, style]}>
       <View style={styles.header}>
         <View style={styles.source}>
           <StatusLine label={label} dotColor={dotColor} />

@@ -1,9 +1,6 @@
 import {View} from 'react-native';
 import {formatCount} from '../../../../domain/formats';
-import {
-  areAllDevicesJammed,
-  summarizeDevices,
-} from '../../../../domain/timecodeDevices';
+import {summarizeDevices} from '../../../../domain/timecodeDevices';
 import useClockValue from '../../../../hooks/useClockValue';
 import Button from '../../../common/Button';
 import IconButton from '../../../common/IconButton';
@@ -20,9 +17,6 @@ export default function DeviceListHeader({
   const summary = useClockValue(nowMs =>
     summarizeDevices(devices, frameRate, nowMs),
   );
-  const areAllJammed = useClockValue(nowMs =>
-    areAllDevicesJammed(devices, nowMs),
-  );
   return (
     <View style={styles.titleRow}>
       <View style={styles.titles}>
@@ -36,12 +30,12 @@ export default function DeviceListHeader({
         )}
       </View>
       <Button
-        label={areAllJammed ? 'Stop jam' : 'Jam all'}
-        icon={areAllJammed ? 'sync-off' : 'sync'}
-        variant={areAllJammed ? 'outline' : 'accent'}
+        label="Jam all"
+        icon="sync"
+        variant="accent"
         isCompact
         isDisabled={!isConnected || devices.length === 0}
-        onPress={() => onJamAll(!areAllJammed)}
+        onPress={onJamAll}
       />
       <IconButton
         icon="dots-vertical"

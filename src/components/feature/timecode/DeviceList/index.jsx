@@ -49,7 +49,7 @@ export default function DeviceList({
               devices={devices}
               frameRate={frameRate}
               isConnected={masterUnit.status === 'connected'}
-              onJamAll={isEnabled => setJam(ALL_DEVICES, isEnabled)}
+              onJamAll={() => setJam(ALL_DEVICES, true)}
               onOpenMenu={masterMenu.open}
             />
           </View>

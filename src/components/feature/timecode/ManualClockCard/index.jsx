@@ -40,7 +40,7 @@ export default function ManualClockCard({manualClock}) {
       />
       <SwitchRow
         title="Use for new takes"
-        subtitle="When no recorder or master unit is linked."
+        subtitle="When no device gives timecode."
         value={settings.isManualClockUsedForTakes}
         onValueChange={isManualClockUsedForTakes =>
           saveSettings({isManualClockUsedForTakes})

@@ -1,4 +1,3 @@
-import Button from '../../../common/Button';
 import EmptyState from '../../../common/EmptyState';
 
 /** Replaces the device list until a master unit has answered. `masterUnit` is a `useMasterUnit` result. */
@@ -21,9 +20,8 @@ export default function MasterEmptyState({masterUnit, onChooseMaster}) {
         title="Master unit not reachable"
         message={`Nothing answers at ${address}. Check that the unit is on and that you are on its Wi-Fi.`}
         action={{label: 'Retry', onPress: reconnect}}
-        secondaryAction={{label: 'Change unit', onPress: onChooseMaster}}>
-        <Button label="Forget this unit" variant="link" onPress={disconnect} />
-      </EmptyState>
+        secondaryAction={{label: 'Change unit', onPress: onChooseMaster}}
+      />
     );
   }
   return (

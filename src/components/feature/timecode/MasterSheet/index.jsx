@@ -6,6 +6,7 @@ import {
 } from '../../../../domain/masterAddress';
 import {formatNetworkAddress} from '../../../../domain/networkAddress';
 import useNetworkScan from '../../../../hooks/useNetworkScan';
+import Button from '../../../common/Button';
 import FormSheet from '../../../common/Form/FormSheet';
 import FormTextField from '../../../common/Form/FormTextField';
 import {ADDRESS_INPUT_PROPS} from '../../network/addressInputProps';
@@ -18,6 +19,7 @@ export default function MasterSheet({
   currentAddress,
   isNetworkDenied,
   onConnect,
+  onForget,
   onClose,
 }) {
   const scan = useNetworkScan(MASTER_SERVICE_TYPES, isVisible);
@@ -33,11 +35,19 @@ export default function MasterSheet({
     },
   }));
 
+  function forgetUnit() {
+    onClose();
+    onForget();
+  }
+
   return (
     <FormSheet
       isVisible={isVisible}
       title="Connect a master unit"
       submitLabel="Connect"
+      secondaryButton={
+        currentAddress && <Button label="Forget unit" onPress={forgetUnit} />
+      }
       defaultValues={{address: currentAddress ?? ''}}
       onSubmit={({address}) =>
         onConnect(formatNetworkAddress(parseMasterAddress(address)))

@@ -18,7 +18,7 @@ export default function TimecodeSheet({
       subtitle={
         isMaster
           ? 'Sets the master unit. Jammed devices follow it.'
-          : 'Sets this app’s own clock. No device is changed.'
+          : 'Sets the app’s own clock, and no device.'
       }
       submitLabel="Set timecode"
       defaultValues={{timecode: ''}}

@@ -1,19 +1,18 @@
 import {joinDetails} from '../../../../domain/formats';
-import Badge from '../../../common/Badge';
 import DiscoveredList from '../../network/DiscoveredList';
 
 /** The discovered streams. `encoder` is a `useEncoder` result. */
 export default function EncoderList({encoder}) {
   const currentStream = encoder.stream;
-  const rows = encoder.encoders.map(({name, stream}) => ({
+  const rows = encoder.encoders.map(({name, host, stream}) => ({
     id: stream.uri,
     icon: 'video-wireless-outline',
     title: name,
     subtitle: joinDetails(
-      stream.label,
+      stream.protocolName,
+      host,
       !encoder.canPlay(stream) && 'can’t play on this device',
     ),
-    trailing: <Badge label={stream.protocolName} />,
     hasChevron: !currentStream,
     isSelected: currentStream ? stream.uri === currentStream.uri : undefined,
     onPress: () => encoder.connect(stream.uri),
