@@ -21,12 +21,12 @@ export default StyleSheet.create({
   row: {
     overflow: 'hidden',
     borderWidth: 1,
-    borderTopWidth: 0,
     borderColor: colors.border,
+    borderTopColor: colors.surface,
     backgroundColor: colors.surface,
   },
   firstRow: {
-    borderTopWidth: 1,
+    borderTopColor: colors.border,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
