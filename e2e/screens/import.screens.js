@@ -130,7 +130,7 @@ test('import of long names', async ({app}) => {
 test('import without a take for the day', async ({app}) => {
   await openImport(app);
   await pickRecorderFiles(app, UNUSABLE_FILES);
-  await expect(app.getText('Nothing to import')).toBeVisible();
+  await expect(app.getText('no take that fits this project')).toBeVisible();
   await app.captureScreen('import-nothing-usable');
   await pickRecorderFiles(app, YESTERDAY_FILES, 'Choose other files');
   await expect(app.getText('Nothing to change')).toBeVisible();

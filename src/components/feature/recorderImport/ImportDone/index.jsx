@@ -1,3 +1,4 @@
+import useLayout from '../../../../hooks/useLayout';
 import BottomActions from '../../../common/BottomActions';
 import Button from '../../../common/Button';
 import Columns from '../../../common/Columns';
@@ -6,6 +7,7 @@ import CountTiles from '../CountTiles';
 import styles from './style';
 
 export default function ImportDone({day, counts, onClose, onUndo}) {
+  const {isShort} = useLayout();
   const {addedCount, updatedCount, addedCastCount} = counts;
   const tiles = [
     {
@@ -27,7 +29,10 @@ export default function ImportDone({day, counts, onClose, onUndo}) {
       <EmptyState
         icon="check-bold"
         title={`Imported into Day ${day.dayNumber}`}
-        message="The takes are in your log, and you can remove the card or drive.">
+        message={
+          !isShort &&
+          'The takes are in your log, and you can remove the card or drive.'
+        }>
         <CountTiles tiles={tiles.filter(Boolean)} style={styles.tiles} />
       </EmptyState>
       <BottomActions>
