@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Icon from '../../components/common/Icon';
@@ -13,11 +14,14 @@ import {
   moveTab,
   showTab,
 } from '../../domain/menuTabs';
+import useLayout from '../../hooks/useLayout';
 import useSettings from '../../hooks/useSettings';
+import styles from './MenuBar.style';
 import MenuBarPreview from './MenuBarPreview';
 import VisibleTabRow from './VisibleTabRow';
 
 export default function MenuBarScreen() {
+  const {isShort} = useLayout();
   const {settings, saveSettings} = useSettings();
   const {menuTabs} = settings;
   const hiddenTabs = listHiddenTabs(menuTabs);
@@ -25,52 +29,56 @@ export default function MenuBarScreen() {
 
   return (
     <StackScreen title="Menu bar">
-      <ScrollContent>
-        <Section footnote="Your menu bar is the same in every project.">
-          <MenuBarPreview menuTabs={menuTabs} />
-        </Section>
-        <Section title="Shown">
-          <Card>
-            {menuTabs.map((tabName, index) => (
-              <VisibleTabRow
-                key={tabName}
-                tabName={tabName}
-                isFirst={index === 0}
-                isLast={index === menuTabs.length - 1}
-                onMove={offset =>
-                  saveTabs(moveTab(menuTabs, tabName, index + offset))
-                }
-                onHide={() => saveTabs(hideTab(menuTabs, tabName))}
-              />
-            ))}
-          </Card>
-        </Section>
-        {hiddenTabs.length > 0 && (
-          <Section title="Hidden">
+      <View style={[styles.layout, isShort && styles.sideBySide]}>
+        <View style={[styles.preview, isShort && styles.sidePreview]}>
+          <Section footnote="Your menu bar is the same in every project.">
+            <MenuBarPreview menuTabs={menuTabs} />
+          </Section>
+        </View>
+        <ScrollContent>
+          <Section title="Shown">
             <Card>
-              {hiddenTabs.map(tabName => (
-                <ListRow
+              {menuTabs.map((tabName, index) => (
+                <VisibleTabRow
                   key={tabName}
-                  icon={TAB_ICONS[tabName]}
-                  title={tabName}
-                  accessibilityLabel={`Show ${tabName}`}
-                  trailing={
-                    <Icon name="plus-circle" size={24} color="success" />
+                  tabName={tabName}
+                  isFirst={index === 0}
+                  isLast={index === menuTabs.length - 1}
+                  onMove={offset =>
+                    saveTabs(moveTab(menuTabs, tabName, index + offset))
                   }
-                  onPress={() => saveTabs(showTab(menuTabs, tabName))}
+                  onHide={() => saveTabs(hideTab(menuTabs, tabName))}
                 />
               ))}
             </Card>
           </Section>
-        )}
-        {!hasDefaultTabs(menuTabs) && (
-          <Button
-            label="Reset the menu bar"
-            icon="restore"
-            onPress={() => saveTabs(TAB_NAMES)}
-          />
-        )}
-      </ScrollContent>
+          {hiddenTabs.length > 0 && (
+            <Section title="Hidden">
+              <Card>
+                {hiddenTabs.map(tabName => (
+                  <ListRow
+                    key={tabName}
+                    icon={TAB_ICONS[tabName]}
+                    title={tabName}
+                    accessibilityLabel={`Show ${tabName}`}
+                    trailing={
+                      <Icon name="plus-circle" size={24} color="success" />
+                    }
+                    onPress={() => saveTabs(showTab(menuTabs, tabName))}
+                  />
+                ))}
+              </Card>
+            </Section>
+          )}
+          {!hasDefaultTabs(menuTabs) && (
+            <Button
+              label="Reset the menu bar"
+              icon="restore"
+              onPress={() => saveTabs(TAB_NAMES)}
+            />
+          )}
+        </ScrollContent>
+      </View>
     </StackScreen>
   );
 }

@@ -1,9 +1,13 @@
 import {StyleSheet} from 'react-native';
-import {colors, radii, spacing} from '../../constants/theme';
+import {colors, contentColumn, radii, spacing} from '../../constants/theme';
 
 const DEVICE_CORNER_RADIUS = 32;
 
 export default StyleSheet.create({
+  layout: {flex: 1},
+  sideBySide: {flexDirection: 'row'},
+  preview: {...contentColumn, paddingVertical: spacing.xs},
+  sidePreview: {width: '48%'},
   device: {
     overflow: 'hidden',
     paddingTop: spacing.lg,
