@@ -13,7 +13,11 @@ export default function usePdfViewer({filePath, initialPage, onPageChange}) {
   // Held in memory only: a locked file asks again each time that it is opened.
   const [password, setPassword] = useState('');
 
-  const goToPage = page => viewRef.current?.setPage(page);
+  function goToPage(page) {
+    // The view can reload before it reports the change.
+    currentPage.current = page;
+    viewRef.current?.setPage(page);
+  }
 
   function handlePageChange(page, pageCount) {
     currentPage.current = page;

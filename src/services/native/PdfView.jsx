@@ -1,5 +1,5 @@
-import {useImperativeHandle, useRef} from 'react';
-import {StyleSheet} from 'react-native';
+import {useImperativeHandle, useRef, useState} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
 import Pdf from 'react-native-pdf';
 import {colors, spacing} from '../../constants/theme';
 
@@ -7,22 +7,15 @@ const FIT_POLICY = {width: 0, wholePage: 2};
 const MAX_SCALE = 5;
 
 const styles = StyleSheet.create({
-  pdf: {flex: 1, backgroundColor: colors.transparent},
+  fill: {flex: 1, overflow: 'hidden'},
+  pdf: {backgroundColor: colors.transparent},
 });
 
 const renderNothing = () => null;
 
-/**
- * Draws the PDF at the absolute `path`: one page at a time with `isPaged`, otherwise
- * as a scrolling column. `ref` gets `setPage(page)`; pages count from 1. Calls
- * `onLoad(pageCount)` once, `onPageChange(page, pageCount)`, and `onError` with
- * 'locked' or 'unreadable'.
- *
- * A change of any native prop reloads the document, so the page is set by command.
- * Remount the view to change `path`, `password` or `isPaged`.
- */
-export default function PdfView({
+function LibraryView({
   ref,
+  size,
   path,
   password,
   isPaged,
@@ -69,7 +62,46 @@ export default function PdfView({
       onLoadComplete={handleLoadComplete}
       onPageChanged={handlePageChanged}
       onError={handleError}
-      style={styles.pdf}
+      style={[styles.pdf, size ?? styles.fill]}
     />
+  );
+}
+
+/** Mounts a new LibraryView for each size, so that the native view is never resized. */
+function FixedSizeView(props) {
+  const [size, setSize] = useState(null);
+
+  function handleLayout({nativeEvent: {layout}}) {
+    setSize({width: layout.width, height: layout.height});
+  }
+
+  return (
+    <View onLayout={handleLayout} style={styles.fill}>
+      {size && (
+        <LibraryView
+          key={`${size.width}x${size.height}`}
+          size={size}
+          {...props}
+        />
+      )}
+    </View>
+  );
+}
+
+/**
+ * Draws the PDF at the absolute `path`: one page at a time with `isPaged`, otherwise
+ * as a scrolling column. `ref` gets `setPage(page)`; pages count from 1. Calls
+ * `onLoad(pageCount)` whenever it opens the file at page 1, `onPageChange(page, pageCount)`,
+ * and `onError` with 'locked' or 'unreadable'.
+ *
+ * A change of any native prop reloads the document, so the page is set by command.
+ * Remount the view to change `path`, `password` or `isPaged`.
+ */
+export default function PdfView(props) {
+  // On iOS, a paged view that is resized returns to the page of the last setPage.
+  return Platform.OS === 'ios' && props.isPaged ? (
+    <FixedSizeView {...props} />
+  ) : (
+    <LibraryView {...props} />
   );
 }

@@ -18,6 +18,10 @@ function emitNativeMessage(message) {
   fireEvent(getNativeView(), 'change', {nativeEvent: {message}});
 }
 
+function resizeFrame(width, height) {
+  fireEvent(screen.root, 'layout', {nativeEvent: {layout: {width, height}}});
+}
+
 function renderPdfView(overrides) {
   const props = {
     ref: createRef(),
@@ -30,6 +34,7 @@ function renderPdfView(overrides) {
     ...overrides,
   };
   render(<PdfView {...props} />);
+  resizeFrame(390, 700);
   return props;
 }
 
@@ -89,4 +94,24 @@ describe.each(['ios', 'android'])('on %s', platform => {
     emitNativeMessage(`error|${message}`);
     expect(onError).toHaveBeenCalledWith(expectedReason);
   });
+});
+
+it('replaces a paged view on iOS instead of resizing it', () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  renderPdfView({isPaged: true});
+  const firstView = getNativeView();
+  resizeFrame(390, 400);
+  expect(getNativeView() === firstView).toBe(false);
+  expect(getNativeView()).toHaveStyle({width: 390, height: 400});
+});
+
+it.each([
+  ['ios', false],
+  ['android', true],
+])('keeps a resized view on %s with isPaged %s', (platform, isPaged) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+  renderPdfView({isPaged});
+  const firstView = getNativeView();
+  resizeFrame(390, 400);
+  expect(getNativeView() === firstView).toBe(true);
 });
