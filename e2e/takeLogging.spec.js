@@ -129,3 +129,13 @@ test('opens a day of 1,200 takes at its newest take', async ({app}) => {
   await openDay(app, 1200);
   await expect(getRow(app, '12 / A / 1200')).toBeInViewport({ratio: 0.9});
 });
+
+test('keeps the newest take in view when the phone is rotated', async ({
+  app,
+  page,
+}) => {
+  await openDay(app, 30);
+  await expect(getRow(app, '12 / A / 30')).toBeInViewport();
+  await page.setViewportSize(VIEWPORTS.landscape);
+  await expect(getRow(app, '12 / A / 30')).toBeInViewport({ratio: 0.9});
+});

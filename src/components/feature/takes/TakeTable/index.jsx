@@ -1,7 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {MAX_FONT_SCALE} from '../../../../constants/theme';
+import useScrollToNewest from '../../../../hooks/useScrollToNewest';
 import TakeRow from '../TakeRow';
 import styles from './style';
 import TableHead from './TableHead';
@@ -26,36 +27,13 @@ export default function TakeTable({
   emptyState,
   onOpenTake,
 }) {
-  const listRef = useRef(null);
   const [tableWidth, setTableWidth] = useState(0);
   const windowSize = useWindowDimensions();
   const fontScale = Math.min(Math.max(1, windowSize.fontScale), MAX_FONT_SCALE);
   const rowHeight = Math.round(ROW_HEIGHT * fontScale);
   const isWide = tableWidth >= WIDE_MIN_WIDTH * fontScale;
 
-  // FlashList renders no row far above this index until it scrolls, so the table must overflow.
-  const exceedsWindow = takes.length * rowHeight > windowSize.height;
-  const [initialScrollIndex] = useState(
-    followsNewest && exceedsWindow ? takes.length - 1 : undefined,
-  );
-
-  // FlashList's own scrollToEnd expects a scroll event, which a table that fits never sends.
-  function scrollToNewest({animated}) {
-    if (followsNewest) {
-      // The native view gets its new content size after the layout event.
-      requestAnimationFrame(() =>
-        listRef.current?.getNativeScrollRef().scrollToEnd({animated}),
-      );
-    }
-  }
-
-  const previousTakeCount = useRef(takes.length);
-  function handleContentSizeChange() {
-    if (takes.length > previousTakeCount.current) {
-      scrollToNewest({animated: true});
-    }
-    previousTakeCount.current = takes.length;
-  }
+  const scrollProps = useScrollToNewest(takes.length, rowHeight);
 
   const renderTake = useCallback(
     ({item: take}) => (
@@ -91,15 +69,14 @@ export default function TakeTable({
       ) : (
         <View style={[styles.body, {maxHeight: takes.length * rowHeight + 1}]}>
           <FlashList
-            ref={listRef}
             data={takes}
             keyExtractor={getTakeId}
             renderItem={renderTake}
-            initialScrollIndex={initialScrollIndex}
+
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={DISABLED}
-            onLoad={() => scrollToNewest({animated: false})}
-            onContentSizeChange={handleContentSizeChange}
+
+            {...(followsNewest && scrollProps)}
           />
         </View>
       )}
