@@ -1,9 +1,9 @@
 import {createDocumentRecord} from '../../src/domain/documents';
 import {createFilePath} from '../../src/domain/records';
 import {getProjectDays} from '../../src/stores/slices/days/selectors';
-import {PROJECT_ID} from '../../test/builders';
 import {buildPdf} from './pdfWriter';
 import {drawCallSheetPages} from './sampleCallSheet';
+import {SAMPLE_PROJECT_ID} from './sampleProduction';
 import {SAMPLE_SCENES} from './sampleScenes';
 import {drawScriptPages} from './sampleScript';
 
@@ -33,13 +33,13 @@ function listSampleDocuments(days) {
 
 /** Writes the PDFs of the sample production, and resolves `state` with their records. */
 export async function addSampleDocuments(state, fileSystem) {
-  const days = getProjectDays(state.days, PROJECT_ID);
+  const days = getProjectDays(state.days, SAMPLE_PROJECT_ID);
   const documents = {};
   for (const {pdfPages, ...fields} of listSampleDocuments(days)) {
     const document = createDocumentRecord({
       ...fields,
-      projectId: PROJECT_ID,
-      filePath: createFilePath(PROJECT_ID, 'documents', 'pdf'),
+      projectId: SAMPLE_PROJECT_ID,
+      filePath: createFilePath(SAMPLE_PROJECT_ID, 'documents', 'pdf'),
       pages: pdfPages.length,
     });
     await fileSystem.setBytes(

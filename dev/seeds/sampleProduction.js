@@ -1,6 +1,7 @@
 import {subDays} from 'date-fns/subDays';
 import {toCalendarDate} from '../../src/domain/calendarDate';
 import {padNumber} from '../../src/domain/formats';
+import {createTrackTemplateRecord} from '../../src/domain/records';
 import {DEFAULT_TRACKS} from '../../src/domain/tracks';
 import {
   buildAbbreviation,
@@ -10,6 +11,8 @@ import {
   buildState,
 } from '../../test/builders';
 import {buildSampleTakes, CURRENT_TRACKS} from './sampleTakes';
+
+export const SAMPLE_PROJECT_ID = '5b0f6c1e-8d2a-4c57-9e31-a46d027c41f8';
 
 const CAST = [
   {id: 'mara', character: 'Mara', name: 'Ines Okafor'},
@@ -45,6 +48,7 @@ function buildDays(project, dayCount, daysSinceLastDay) {
 /** An invented feature on its twelfth day, which is today, and two older projects. */
 export function buildSampleState() {
   const feature = buildProject({
+    id: SAMPLE_PROJECT_ID,
     createdAt: getPastDate(14).toISOString(),
     boomOperator: 'Noor Haddad',
     director: 'Elena Brandt',
@@ -93,9 +97,13 @@ export function buildSampleState() {
     projects: [feature, ...olderProjects],
     days,
     takes,
-    cast: CAST.map(buildCastMember),
+    cast: CAST.map(fields =>
+      buildCastMember({projectId: feature.id, ...fields}),
+    ),
     trackTemplate: DEFAULT_TRACKS,
-    abbreviations: ABBREVIATIONS.map(buildAbbreviation),
+    abbreviations: ABBREVIATIONS.map(fields =>
+      buildAbbreviation({projectId: feature.id, ...fields}),
+    ),
     settings: {
       activeProjectId: null,
       mixerName: 'Sam Whitlock',
@@ -103,9 +111,8 @@ export function buildSampleState() {
       serverAddress: 'http://127.0.0.1:8000',
     },
   });
-  Object.assign(
-    state.trackTemplates,
-    buildState({trackTemplate: CURRENT_TRACKS}).trackTemplates,
+  state.trackTemplates[feature.id] = CURRENT_TRACKS.map(track =>
+    createTrackTemplateRecord(feature.id, track),
   );
   return state;
 }
