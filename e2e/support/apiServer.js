@@ -4,7 +4,8 @@ import path from 'node:path';
 const API_PORT = Number(process.env.PREVIEW_PORT ?? 4173) + 4000;
 
 const databaseUrl = new URL(
-  process.env.DATABASE_URL ?? 'postgresql://postgres:postgres@127.0.0.1:5432',
+  process.env.TEST_DATABASE_URL ??
+    'postgresql://postgres:postgres@127.0.0.1:5432',
 );
 databaseUrl.pathname = '/tailslate_e2e';
 
