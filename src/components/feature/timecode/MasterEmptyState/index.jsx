@@ -28,7 +28,7 @@ export default function MasterEmptyState({masterUnit, onChooseMaster}) {
     <EmptyState
       icon="access-point"
       title="No master unit connected"
-      message="Connect one to watch and jam every timecode device on set. Without one, set the clock by hand."
+      message="Connect one to watch and jam every timecode device on set, or set the clock by hand."
       action={{label: 'Connect', onPress: onChooseMaster}}
     />
   );

@@ -2,7 +2,6 @@ import {View} from 'react-native';
 import Badge from '../../../common/Badge';
 import Button from '../../../common/Button';
 import Card from '../../../common/Card';
-import Columns from '../../../common/Columns';
 import Section from '../../../common/Section';
 import Text from '../../../common/Text';
 import styles from './style';
@@ -25,10 +24,20 @@ export default function EncoderCard({encoder, onEnterAddress}) {
             {stream.label}
           </Text>
         </View>
-        <Columns>
-          <Button label="Edit address" isCompact onPress={onEnterAddress} />
-          <Button label="Disconnect" isCompact onPress={encoder.disconnect} />
-        </Columns>
+        <View style={styles.actions}>
+          <Button
+            label="Edit address"
+            isCompact
+            style={styles.action}
+            onPress={onEnterAddress}
+          />
+          <Button
+            label="Disconnect"
+            isCompact
+            style={styles.action}
+            onPress={encoder.disconnect}
+          />
+        </View>
       </Card>
     </Section>
   );

@@ -17,15 +17,13 @@ export default function PlayerMessage({icon, title, message, action}) {
       <Text role="alert" variant="cardTitle" isCentered>
         {title}
       </Text>
-      {Boolean(message) && (
-        <Text
-          variant="small"
-          color="textSecondary"
-          isCentered
-          style={styles.messageText}>
-          {message}
-        </Text>
-      )}
+      <Text
+        variant="small"
+        color="textSecondary"
+        isCentered
+        style={styles.messageText}>
+        {message}
+      </Text>
       {action && (
         <Button variant="primary" isCompact style={styles.action} {...action} />
       )}

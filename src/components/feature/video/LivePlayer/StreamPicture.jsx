@@ -27,7 +27,12 @@ export default function StreamPicture({stream}) {
         type={stream.type}
         onPlayingChange={handlePlayingChange}
       />
-      {status === 'connecting' && <PlayerMessage title="Connecting…" />}
+      {status === 'connecting' && (
+        <PlayerMessage
+          title="Connecting…"
+          message="Waiting for the first frame."
+        />
+      )}
       {status === 'stalled' && (
         <PlayerMessage
           title="Picture frozen"
