@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import useKeyboardLayout from '../../../hooks/useKeyboardLayout';
 import IconButton from '../IconButton';
 import Text from '../Text';
 import styles from './style';
@@ -11,8 +12,17 @@ export default function Header({
   children,
   onBack,
 }) {
+  const {isCompact, isOpenedByOverlay} = useKeyboardLayout();
+  const isCollapsed = isCompact && !isOpenedByOverlay;
   return (
-    <View style={[styles.header, onBack && styles.headerWithBack]}>
+    <View
+      aria-hidden={isCollapsed}
+      collapsable={false}
+      style={[
+        styles.header,
+        onBack && styles.headerWithBack,
+        isCollapsed && styles.collapsed,
+      ]}>
       {onBack && (
         <IconButton icon="chevron-left" label={backLabel} onPress={onBack} />
       )}

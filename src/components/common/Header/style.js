@@ -10,5 +10,12 @@ export default StyleSheet.create({
     paddingRight: spacing.sm,
   },
   headerWithBack: {paddingLeft: 2},
+  // Not `display: 'none'`, which would also hide a sheet among the children.
+  collapsed: {
+    height: spacing.xs,
+    minHeight: 0,
+    opacity: 0,
+    pointerEvents: 'none',
+  },
   title: {flex: 1, marginRight: spacing.sm},
 });

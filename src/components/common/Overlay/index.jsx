@@ -5,17 +5,15 @@ import {
   useRef,
   useSyncExternalStore,
 } from 'react';
-import {KeyboardAvoidingView, Modal, Platform, Pressable} from 'react-native';
+import {Keyboard, Platform} from 'react-native';
 import {
   cancelModalRequest,
   getModalPhase,
   markModalDismissed,
   requestModal,
   subscribeToModals,
-} from './modalStack';
-import styles from './style';
-
-const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+} from '../../../services/modalStack';
+import OverlayModal from './OverlayModal';
 
 /**
  * The Modal and backdrop of every sheet and dialog. When two are visible, the
@@ -54,6 +52,8 @@ export default function Overlay({
 
   useEffect(() => {
     if (isVisible) {
+      // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+      Keyboard.dismiss();
       requestModal(modalId);
       return () => cancelModalRequest(modalId);
     }
@@ -71,30 +71,13 @@ export default function Overlay({
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={label}
-      supportedOrientations={ORIENTATIONS}
-      visible={phase === 'open'}
+    <OverlayModal
+      label={label}
+      isClosing={phase === 'closing'}
       onShow={handleShow}
       onDismiss={handleDismiss}
-      onRequestClose={onClose}>
-      <Pressable
-        android_disableSound
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        style={styles.backdrop}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={onClose}
-        style={[styles.content, phase === 'closing' && styles.closing]}>
-        {children}
-      </KeyboardAvoidingView>
-    </Modal>
+      onClose={onClose}>
+      {children}
+    </OverlayModal>
   );
 }

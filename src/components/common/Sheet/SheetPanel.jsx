@@ -2,6 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {Animated, Easing, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../../../constants/theme';
+import useKeyboardLayout from '../../../hooks/useKeyboardLayout';
 import IconButton from '../IconButton';
 import ScrollContent from '../ScrollContent';
 import Text from '../Text';
@@ -27,6 +28,8 @@ export default function SheetPanel({
   onClose,
 }) {
   const insets = useSafeAreaInsets();
+  const {isOpen: isKeyboardOpen, isCompact} = useKeyboardLayout();
+  const bottomInset = isKeyboardOpen ? 0 : insets.bottom;
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
   const dragStartY = useRef(0);
   useEffect(() => animateToOrigin(offset), [offset]);
@@ -46,18 +49,31 @@ export default function SheetPanel({
   }
 
   return (
-    <View style={[styles.container, {paddingTop: insets.top + spacing.sm}]}>
+    <View
+      style={[
+        styles.container,
+        {
+          paddingTop: insets.top + spacing.sm,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
       <Animated.View
         style={[
           styles.panel,
-          {paddingBottom: insets.bottom, transform: [{translateY: offset}]},
+          isCompact && styles.compactPanel,
+          {
+            paddingBottom: bottomInset,
+            transform: [{translateY: offset}],
+          },
         ]}>
         <View
           onStartShouldSetResponder={() => true}
           onResponderGrant={handleDragStart}
           onResponderMove={event => offset.setValue(getDragDistance(event))}
           onResponderRelease={handleDragEnd}
-          onResponderTerminate={() => animateToOrigin(offset)}>
+          onResponderTerminate={() => animateToOrigin(offset)}
+          style={isCompact && styles.hidden}>
           <View style={styles.handle} />
           <View style={styles.header}>
             <View style={styles.titles}>
@@ -78,8 +94,14 @@ export default function SheetPanel({
             />
           </View>
         </View>
-        <ScrollContent style={styles.body}>{children}</ScrollContent>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <ScrollContent style={isCompact ? styles.compactBody : styles.body}>
+          {children}
+        </ScrollContent>
+        {footer && (
+          <View style={[styles.footer, isCompact && styles.compactFooter]}>
+            {footer}
+          </View>
+        )}
       </Animated.View>
     </View>
   );

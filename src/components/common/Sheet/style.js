@@ -39,4 +39,14 @@ export default StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
+  // Above the keyboard of a phone in landscape: no header, and the footer beside the fields.
+  compactPanel: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    maxWidth: '100%',
+    paddingTop: spacing.md,
+  },
+  compactBody: {width: '62%'},
+  compactFooter: {width: '38%', paddingLeft: 0},
+  hidden: {display: 'none'},
 });

@@ -1,10 +1,12 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import {spacing} from '../../../constants/theme';
+import useKeyboardLayout from '../../../hooks/useKeyboardLayout';
 import useLayout from '../../../hooks/useLayout';
-import Button from '../Button';
 import Icon from '../Icon';
 import Text from '../Text';
+import Touchable from '../Touchable';
 import styles from './style';
 
 const TONE_ICONS = {
@@ -32,7 +34,16 @@ function renderToast({type, text1, isVisible, hide, props: {action}}) {
         {text1}
       </Text>
       {action && (
-        <Button label={action.label} variant="link" onPress={runAction} />
+        <Touchable
+          label={action.label}
+          // The toast's swipe gesture would cancel a press that moves by more than 2 points.
+          cancelable={false}
+          onPress={runAction}
+          style={styles.action}>
+          <Text variant="smallStrong" color="textAccent">
+            {action.label}
+          </Text>
+        </Touchable>
       )}
     </View>
   );
@@ -47,14 +58,17 @@ const TOAST_CONFIG = {
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
   const {hasTabRail} = useLayout();
+  const keyboard = useKeyboardLayout();
+  // The library's own keyboard avoidance works only on iOS.
+  const offset = Math.max(
+    hasTabRail ? OFFSET_ABOVE_BUTTONS : OFFSET_ABOVE_TAB_BAR,
+    keyboard.height + spacing.sm,
+  );
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={
-        insets.bottom +
-        (hasTabRail ? OFFSET_ABOVE_BUTTONS : OFFSET_ABOVE_TAB_BAR)
-      }
+      bottomOffset={insets.bottom + offset}
     />
   );
 }

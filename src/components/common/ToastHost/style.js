@@ -15,6 +15,11 @@ export default StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
     boxShadow: `0 6px 24px ${colors.backdrop}`,
   },
+  action: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
   passive: {pointerEvents: 'none'},
   message: {flex: 1, paddingVertical: spacing.sm},
 });

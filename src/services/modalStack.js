@@ -1,4 +1,4 @@
-import {createEmitter} from '../../../services/emitter';
+import {createEmitter} from './emitter';
 
 // iOS presents one Modal at a time. The newest request is presented, but only
 // after the previous Modal has been dismissed.
@@ -13,6 +13,8 @@ function presentNextModal() {
 }
 
 export const subscribeToModals = emitter.subscribe;
+
+export const hasPresentedModal = () => presentedId !== undefined;
 
 export function requestModal(modalId) {
   requestedIds = [...requestedIds, modalId];
