@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {colors} from '../../../constants/theme';
+import useAnnouncement from '../../../hooks/useAnnouncement';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -20,6 +21,7 @@ export default function Banner({
   action,
   style,
 }) {
+  useAnnouncement(message);
   return (
     <View style={[styles.banner, {borderColor: colors[tone]}, style]}>
       <Icon name={icon} size={18} color={tone} />

@@ -1,4 +1,5 @@
 import {formatNumber} from '../../../domain/formats';
+import useAnnouncement from '../../../hooks/useAnnouncement';
 import Text from '../Text';
 
 /** The line under a field: its error, else the length limit once reached, else its hint. */
@@ -10,14 +11,18 @@ export default function FieldMessage({
   style,
 }) {
   const isAtLimit = value.length >= maxLength;
-  if (error || isAtLimit) {
+  const alertMessage =
+    error ||
+    (isAtLimit && `That’s the limit: ${formatNumber(maxLength)} characters.`);
+  useAnnouncement(alertMessage);
+  if (alertMessage) {
     return (
       <Text
         role="alert"
         variant="caption"
         color={error ? 'error' : 'warning'}
         style={style}>
-        {error || `That’s the limit: ${formatNumber(maxLength)} characters.`}
+        {alertMessage}
       </Text>
     );
   }

@@ -1,10 +1,16 @@
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import useLayout from '../../../hooks/useLayout';
 import Logo from '../Logo';
 import Touchable from '../Touchable';
 import styles from './style';
 import TabItem from './TabItem';
+
+// iOS has no trait for `tab` or `tablist`; VoiceOver reads the children of a `tabbar` as tabs.
+const TAB_LIST_PROPS = Platform.select({
+  ios: {accessibilityRole: 'tabbar'},
+  default: {role: 'tablist'},
+});
 
 /** The bar below the tabs, or the rail beside them on a wide screen. */
 export default function TabBar({tabNames, activeTabName, onSelect}) {
@@ -17,7 +23,8 @@ export default function TabBar({tabNames, activeTabName, onSelect}) {
       style={hasTabRail ? styles.rail : styles.bar}>
       {isSplitView && <Logo style={styles.logo} />}
       <View
-        role="tablist"
+        {...TAB_LIST_PROPS}
+        collapsable={false}
         style={hasTabRail ? styles.railTabs : styles.barTabs}>
         {tabNames.map(tabName => (
           <Touchable
