@@ -13,6 +13,12 @@ export default function useFullScreen() {
     });
   }, [isFullScreen, navigation]);
 
+  // The recording bar can open another tab.
+  useEffect(
+    () => navigation.addListener('blur', () => setIsFullScreen(false)),
+    [navigation],
+  );
+
   useEffect(() => {
     if (isFullScreen && Platform.OS === 'android') {
       const subscription = BackHandler.addEventListener(

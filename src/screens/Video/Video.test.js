@@ -9,6 +9,7 @@ import {
   pressTab,
   setAppState,
 } from '../../../test/interactions';
+import {connectBridge, operateDevice} from '../../../test/recorderScenario';
 import {renderApp} from '../../../test/renderApp';
 import {createTestServices} from '../../../test/testServices';
 
@@ -197,6 +198,16 @@ describe('the player', () => {
     await pressButton('Full screen');
     await pressButton('Exit full screen');
     expect(screen.getByRole('tab', {name: 'Video'})).toBeOnTheScreen();
+  });
+
+  it('leaves full screen when the recording bar opens the Recorder tab', async () => {
+    const app = await openLiveStream();
+    await connectBridge(app);
+    await operateDevice(app.fakes.bridge.startRecording);
+    await pressButton('Full screen');
+    await pressButton(/Open the Recorder tab$/);
+    await pressTab('Video');
+    expect(screen.getByRole('tab', {name: 'Video'})).toBeSelected();
   });
 
   it('leaves full screen with the Android back button', async () => {

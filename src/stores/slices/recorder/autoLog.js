@@ -18,7 +18,7 @@ import {
 import {copyTracksToTemplate} from '../trackTemplates/thunks';
 import {ensureLogDay} from './logDay';
 import {selectIsMadeDuringConnection, selectTakeOfRecording} from './selectors';
-import {addMissedRecordings, NOTICE, showNotice} from '.';
+import {addMissedRecordings, NOTICE, setMissedAt, showNotice} from '.';
 
 const MAX_SESSION_COUNT = 8;
 
@@ -38,12 +38,13 @@ const saveLastRecording = entry => (dispatch, getState) => {
 const selectFrameRateOfDay = (state, dayId) =>
   selectProjectById(state, selectDayById(state, dayId).projectId).frameRate;
 
-// An imported take has a recorder's file name without a recordingId.
+// A take with a typed or imported file name, or from before a missed recording, describes another file.
 const selectIsAwaitingRecording = (state, take) =>
   selectIsMadeDuringConnection(state, take) &&
+  Date.parse(take.createdAt) >= state.recorder.missedAtMs &&
   !take.recordingId &&
   !take.endTc &&
-  take.fileNameSource !== FILE_NAME_SOURCE.recorder;
+  take.fileNameSource === FILE_NAME_SOURCE.predicted;
 
 const addRecordedTake =
   ({id: dayId, projectId}, recording) =>
@@ -105,6 +106,7 @@ const handleNewRecording =
     const {sessionId, number} = recording;
     dispatch(saveLastRecording({sessionId, number, dayId, hasEnded: false}));
     if (isAutoLogEnabled && missedCount > 0) {
+      dispatch(setMissedAt(Date.now()));
       dispatch(addMissedRecordings(missedCount));
     }
   };

@@ -1,13 +1,14 @@
 import {Buffer} from 'buffer';
 import fc from 'fast-check';
-import {buildTracks, DAY_ID} from '../../../../test/builders';
+import {buildTracks, DAY_ID, PROJECT_ID} from '../../../../test/builders';
 import {advanceTime, setAppState} from '../../../../test/interactions';
 import {
   buildEarlierTake,
   openConnectedStore,
 } from '../../../../test/recorderScenario';
 import {removeTake} from '../takes';
-import {logTake} from '../takes/thunks';
+import {editTake, logTake} from '../takes/thunks';
+import {editTrackTemplate} from '../trackTemplates/thunks';
 import {disconnectBridge} from './thunks';
 
 function recordTake(bridge) {
@@ -79,6 +80,18 @@ describe('a recording', () => {
     expect(getTakes()[1].tracks[1].name).toBe('Plant');
   });
 
+  it('prefers a template edit to an earlier track change on the previous take', async () => {
+    const {bridge, store, getTakes} = await openConnectedStore({
+      takes: [
+        buildEarlierTake({tracks: buildTracks('Plant'), areTracksEdited: true}),
+      ],
+    });
+    store.dispatch(editTrackTemplate(PROJECT_ID, buildTracks('Mara')));
+    bridge.startRecording();
+
+    expect(getTakes()[1].tracks[0].name).toBe('Mara');
+  });
+
   it('fills the newest take if it was made during the connection', async () => {
     const {bridge, store, getTakes} = await openConnectedStore();
     store.dispatch(
@@ -93,6 +106,16 @@ describe('a recording', () => {
     expect(getTakes()).toMatchObject([
       {note: 'Pickup', startTc: '14:32:01:00', fileName: 'NR12_T026.WAV'},
     ]);
+  });
+
+  it('does not fill a take with a typed file name', async () => {
+    const {bridge, store, getTakes} = await openConnectedStore();
+    const {id: takeId} = store.dispatch(logTake({dayId: DAY_ID}));
+    const changes = {fileName: 'WILD007.WAV'};
+    store.dispatch(editTake({dayId: DAY_ID, takeId, changes}));
+    bridge.startRecording();
+
+    expect(getTakes()).toMatchObject([changes, {fileName: 'NR12_T026.WAV'}]);
   });
 
   it('does not fill a take that has a recording', async () => {
@@ -232,6 +255,33 @@ describe('after a link loss', () => {
       await scenario.setInRange(true);
 
       expect(scenario.getTakes()).toMatchObject([{fileName: 'NR12_T026.WAV'}]);
+    });
+
+    it('does not fill the take of a missed recording with the next one', async () => {
+      recordTake(scenario.bridge);
+      recordTake(scenario.bridge);
+      const take = scenario.store.dispatch(logTake({dayId: DAY_ID}));
+      await advanceTime(1000);
+      await scenario.setInRange(true);
+      scenario.bridge.startRecording();
+
+      expect(scenario.getTakes()).toMatchObject([
+        take,
+        {fileName: 'NR12_T028.WAV'},
+      ]);
+    });
+
+    it('does not fill a take from before a restart of the bridge', async () => {
+      const take = scenario.store.dispatch(logTake({dayId: DAY_ID}));
+      scenario.bridge.startNewSession();
+      await advanceTime(1000);
+      await scenario.setInRange(true);
+      scenario.bridge.startRecording();
+
+      expect(scenario.getTakes()).toMatchObject([
+        take,
+        {fileName: 'NR12_T026.WAV'},
+      ]);
     });
 
     it('reports the number of missed recordings', async () => {

@@ -23,6 +23,8 @@ const recorderSlice = createSlice({
     linkStatus: INITIAL_STATUS,
     // The bridge's last reported session, which outlasts a link loss.
     sessionId: null,
+    // When the bridge last reported missed recordings, or a restart that can hide some.
+    missedAtMs: 0,
     isPermissionDenied: false,
     // {[kind]: {kind, ...fields}}
     notices: {},
@@ -33,6 +35,9 @@ const recorderSlice = createSlice({
       if (linkStatus.recorder) {
         state.sessionId = linkStatus.recorder.recording.sessionId;
       }
+    },
+    setMissedAt(state, {payload: missedAtMs}) {
+      state.missedAtMs = missedAtMs;
     },
     setPermissionDenied(state, {payload: isPermissionDenied}) {
       state.isPermissionDenied = isPermissionDenied;
@@ -62,6 +67,7 @@ export const {
   addMissedRecordings,
   dismissNotice,
   setLinkStatus,
+  setMissedAt,
   setPermissionDenied,
   showNotice,
 } = recorderSlice.actions;

@@ -3,7 +3,7 @@ import {updateSettings} from '../settings';
 import {selectSettings} from '../settings/selectors';
 import {logRecorderState} from './autoLog';
 import {selectLinkStatus} from './selectors';
-import {dismissNotice, NOTICE, setLinkStatus, showNotice} from '.';
+import {dismissNotice, NOTICE, setLinkStatus, setMissedAt, showNotice} from '.';
 
 /** `kind` is the NOTICE that gives the reason. */
 export const warnOfMissedRecordings = kind => (dispatch, getState) => {
@@ -32,6 +32,7 @@ export const applyLinkStatus = status => (dispatch, getState) => {
   if (isFirstState) {
     dispatch(updateSettings({lastBridge: bridge}));
   } else if (recorder.recording.sessionId !== previousSessionId) {
+    dispatch(setMissedAt(Date.now()));
     dispatch(warnOfMissedRecordings(NOTICE.bridgeRestarted));
   }
   // The bridge's count of recordings now tells what was missed.

@@ -1,4 +1,5 @@
 import {addCastMember, removeCastMember} from '../cast';
+import {selectDayById} from '../days/selectors';
 import {selectTakesByDayId} from './selectors';
 import {changeTakes} from '.';
 
@@ -20,6 +21,10 @@ export const importTakes =
     dispatch(changeTakes(change));
 
     return function undoImport() {
+      // The toast that offers Undo can outlast the day and its project.
+      if (!selectDayById(getState(), dayId)) {
+        return;
+      }
       dispatch(
         changeTakes({
           dayId,

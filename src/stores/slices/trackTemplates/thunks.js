@@ -1,7 +1,7 @@
 import {selectCurrentDay} from '../days/selectors';
 import {updateTake} from '../takes';
 import {selectNewestTake} from '../takes/selectors';
-import {selectMatchesTemplate, selectTemplateCandidate} from './selectors';
+import {selectTemplateCandidate} from './selectors';
 import {setTrackTemplate} from '.';
 
 /** Makes a take's `tracks` the defaults of the next takes. */
@@ -20,11 +20,8 @@ export const editTrackTemplate =
   (projectId, tracks) => (dispatch, getState) => {
     const state = getState();
     const take = selectNewestTake(state, selectCurrentDay(state)?.id);
-    // An edit that the template already holds must not count as pending against the new template.
-    if (
-      take?.areTracksEdited &&
-      selectMatchesTemplate(state, projectId, take.tracks)
-    ) {
+    // This edit is newer than the take's, which must not replace it at the next take.
+    if (take?.areTracksEdited) {
       dispatch(
         updateTake({
           dayId: take.dayId,
