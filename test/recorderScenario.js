@@ -3,13 +3,11 @@ import getAppStore from '../src/stores/getAppStore';
 import {selectNewestNotice} from '../src/stores/slices/recorder/selectors';
 import {selectTakesByDayId} from '../src/stores/slices/takes/selectors';
 import {buildState, buildTake, DAY_ID} from './builders';
+import {installFakeClock} from './fakeClock';
 import {replaceRecorderLink} from './fakes/recorder';
 import {advanceTime, installFakeAppState} from './interactions';
 import {seedStorage} from './seedStorage';
 import {createTestServices} from './testServices';
-
-/** The simulated recorder runs on time of day, so it shows 14:32:00:00 at this time. */
-export const START_TIME = new Date(2027, 0, 9, 14, 32);
 
 /** A take that was logged before the connection. */
 export function buildEarlierTake(fields) {
@@ -59,8 +57,8 @@ async function startStore(environment) {
 }
 
 /** Starts the store without a UI and connects the simulated bridge. `records` go to `buildState`. */
-export async function openConnectedStore({now = START_TIME, ...records} = {}) {
-  jest.useFakeTimers({now, doNotFake: ['nextTick', 'queueMicrotask']});
+export async function openConnectedStore({now, ...records} = {}) {
+  installFakeClock(now);
   const environment = createTestServices();
   await seedStorage(environment.services, buildState(records));
   const scenario = await startStore(environment);

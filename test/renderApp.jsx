@@ -2,13 +2,12 @@ import {render} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import App from '../src/App';
 import getAppStore from '../src/stores/getAppStore';
+import {installFakeClock} from './fakeClock';
 import {replaceRecorderLink} from './fakes/recorder';
 import {advanceTime, installFakeAppState} from './interactions';
 import {seedStorage} from './seedStorage';
 import {createTestServices} from './testServices';
 import {VIEWPORTS} from './viewports';
-
-const START_TIME = new Date(2027, 0, 9, 14, 32);
 
 /**
  * Starts the whole app on fake timers. Without `state`, it opens what `environment`
@@ -17,10 +16,10 @@ const START_TIME = new Date(2027, 0, 9, 14, 32);
 export async function renderApp({
   state,
   viewport = 'phone',
-  now = START_TIME,
+  now,
   environment = createTestServices(),
 } = {}) {
-  jest.useFakeTimers({now, doNotFake: ['nextTick', 'queueMicrotask']});
+  installFakeClock(now);
   installFakeAppState();
   const size = {...VIEWPORTS[viewport], scale: 2, fontScale: 1};
   Dimensions.set({window: size, screen: size});

@@ -1,4 +1,4 @@
-import {splitTimecode} from './timecode';
+import {convertToSeconds, splitTimecode} from './timecode';
 
 // A position counts 100 units a second, so that every two-digit frame number
 // sorts correctly, including one that is invalid at the project's frame rate.
@@ -12,8 +12,7 @@ function getPosition(startTc) {
   if (!fields) {
     return null;
   }
-  const {hours, minutes, seconds, frames} = fields;
-  return (hours * 3600 + minutes * 60 + seconds) * UNITS_PER_SECOND + frames;
+  return convertToSeconds(fields) * UNITS_PER_SECOND + fields.frames;
 }
 
 /** Returns the index in the ascending `positions` at which the day starts. */

@@ -1,7 +1,7 @@
 const ASCII_PATTERN = /^[\s -~]*$/;
 
 /** Lower case without accents, so that `ines` finds `Inés`. */
-export function normalizeSearchText(text) {
+function normalizeSearchText(text) {
   const lowerCaseText = text.toLowerCase();
   return ASCII_PATTERN.test(text)
     ? lowerCaseText

@@ -2,7 +2,7 @@ import Timecode from 'smpte-timecode';
 import {getFrameRateDefinition} from './frameRates';
 
 const TIMECODE_PATTERN = /^(\d\d)[:.;]?(\d\d)[:.;]?(\d\d)[:.;]?(\d\d)$/;
-const SECONDS_PER_DAY = 24 * 60 * 60;
+export const SECONDS_PER_DAY = 24 * 60 * 60;
 // Drop-frame skips 2 labels in 54 minutes of each hour.
 const DROPPED_FRAMES_PER_DAY = 2 * 54 * 24;
 
@@ -14,6 +14,10 @@ export function splitTimecode(text) {
   }
   const [hours, minutes, seconds, frames] = match.slice(1).map(Number);
   return {hours, minutes, seconds, frames};
+}
+
+export function convertToSeconds({hours, minutes, seconds}) {
+  return hours * 3600 + minutes * 60 + seconds;
 }
 
 /** Returns the user-facing reason why `text` is invalid, or null if it is valid. */

@@ -1,7 +1,7 @@
 import {useEffect, useRef} from 'react';
 import {Keyboard, TextInput} from 'react-native';
 
-// Leaves room for the error or the suggestions under a field.
+// Reserves height for the error or the suggestions under a field.
 const MARGIN_BELOW_INPUT = 72;
 const LAYOUT_DELAY_MS = 100;
 

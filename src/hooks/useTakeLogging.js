@@ -4,14 +4,13 @@ import {formatNumber, formatTakeLabel} from '../domain/formats';
 import {getNextUnusedSlate} from '../domain/takeNumbering';
 import {selectProjectById} from '../stores/slices/projects/selectors';
 import {selectRollingTake} from '../stores/slices/recorder/selectors';
-import {relabelTake} from '../stores/slices/recorder/thunks';
 import {updateTake} from '../stores/slices/takes';
 import {
   selectDaySummary,
   selectNewestTake,
   selectTakesByDayId,
 } from '../stores/slices/takes/selectors';
-import {logTake} from '../stores/slices/takes/thunks';
+import {logTake, relabelTake} from '../stores/slices/takes/thunks';
 import {readStartTimecode} from '../stores/slices/timecode/thunks';
 import {selectHasPendingTrackChange} from '../stores/slices/trackTemplates/selectors';
 import {copyTracksToTemplate} from '../stores/slices/trackTemplates/thunks';

@@ -1,6 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useSelector} from 'react-redux';
 import TabBar from '../components/common/TabBar';
+import {REQUIRED_TAB_NAME} from '../domain/menuTabs';
 import {selectSettings} from '../stores/slices/settings/selectors';
 
 /** Connects the tab bar to the navigator and to the user's menu bar setting. */
@@ -14,7 +15,7 @@ export default function MenuTabBar({
 
   const leaveHiddenTab = useEffectEvent(() => {
     if (!menuTabs.includes(activeTabName)) {
-      navigation.jumpTo('Report');
+      navigation.jumpTo(REQUIRED_TAB_NAME);
     }
   });
   useEffect(() => {

@@ -1,5 +1,8 @@
 import {createId} from '../../src/domain/records';
-import {convertFileUriToPath} from '../../src/services/fileUri';
+import {
+  convertFileUriToPath,
+  convertPathToFileUri,
+} from '../../src/services/fileUri';
 
 const TYPES = {
   android: {
@@ -20,9 +23,6 @@ const errorCodes = {
   IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS',
   OPERATION_CANCELED: 'OPERATION_CANCELED',
 };
-
-const convertPathToFileUri = path =>
-  `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
 /**
  * @react-native-documents/picker over a fake file system. A picked file is in

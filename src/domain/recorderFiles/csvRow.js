@@ -1,6 +1,11 @@
 import {CSV_HEADINGS, unescapeFormula, UNNAMED_TRACK} from '../csvFormat';
 import {FRAME_RATES, getFrameRateDefinition} from '../frameRates';
-import {formatTimecode, isValidTimecode, parseTimecode} from '../timecode';
+import {
+  convertToSeconds,
+  formatTimecode,
+  isValidTimecode,
+  parseTimecode,
+} from '../timecode';
 import {
   parseDate,
   parseFrameRate,
@@ -38,8 +43,10 @@ function estimateEndTc(startTc, lengthText, frameRate) {
   ) {
     return null;
   }
-  const [, hours = 0, minutes, seconds] = match;
-  const lengthSeconds = hours * 3600 + minutes * 60 + Number(seconds);
+  const [hours, minutes, seconds] = match
+    .slice(1)
+    .map(digits => Number(digits ?? 0));
+  const lengthSeconds = convertToSeconds({hours, minutes, seconds});
   const {numerator, denominator} = getFrameRateDefinition(frameRate);
   const frameCount = Math.round((lengthSeconds * numerator) / denominator);
   return formatTimecode(

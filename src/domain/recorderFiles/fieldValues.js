@@ -1,4 +1,5 @@
 import {isExists} from 'date-fns/isExists';
+import {convertToSeconds} from '../timecode';
 
 // Parsers for the values that WAV metadata and CSV cells have in common.
 
@@ -44,7 +45,7 @@ export function parseClockSeconds(text) {
     return null;
   }
   const [hours, minutes, seconds] = match.slice(1).map(Number);
-  return hours * 3600 + minutes * 60 + seconds;
+  return convertToSeconds({hours, minutes, seconds});
 }
 
 /** Accepts a spreadsheet's number formats (`12.0`, `1.2E+01`) and full-width digits. Returns null for other text. */

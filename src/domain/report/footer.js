@@ -17,11 +17,11 @@ export function createFooterRenderer(
   contentWidth,
 ) {
   // A name that does not fit is left to the page's header, which prints it whole.
-  const hasRoomForName =
+  const isNameWithinWidth =
     measureText(project.name, FONTS.label) <= contentWidth - FIXED_TEXT_WIDTH;
   const detailsHtml = escapeHtml(
     joinParts([
-      hasRoomForName ? project.name : '',
+      isNameWithinWidth ? project.name : '',
       `Day ${day.dayNumber}`,
       `generated ${format(generatedAt, 'd MMM yyyy HH:mm')}`,
     ]),

@@ -27,7 +27,7 @@ export function listColumns({
 }
 
 /** Negative when the columns are wider than the table. */
-function getSpareWidth(layout) {
+function getRemainingWidth(layout) {
   const columns = listColumns(layout);
   return (
     layout.tableWidth -
@@ -58,7 +58,9 @@ function getTrackWidths(columns, availableWidth) {
 function fitColumns(layout) {
   const {textColumns, trackColumns, scale} = layout;
   const sharedWidth =
-    sumWidths(textColumns) + sumWidths(trackColumns) + getSpareWidth(layout);
+    sumWidths(textColumns) +
+    sumWidths(trackColumns) +
+    getRemainingWidth(layout);
   const minTracksWidth =
     trackColumns.length * Math.floor(MIN_TRACK_EMS * scale.fontSize);
   const textWidths = shrinkWidths(
@@ -77,7 +79,7 @@ function fitColumns(layout) {
 }
 
 /**
- * Chooses the largest scale that leaves room for a note column. When none does,
+ * Chooses the largest scale that leaves width for a note column. When none does,
  * `noteColumn` is null, notes print below their takes, and tracks get the width.
  */
 export function computeTableLayout(model, tableWidth) {
@@ -90,13 +92,13 @@ export function computeTableLayout(model, tableWidth) {
       noteColumn: null,
       ...measureColumns(model, distinctTracks, scale),
     };
-    const noteWidth = getSpareWidth(layout) - getCellInset(scale);
+    const noteWidth = getRemainingWidth(layout) - getCellInset(scale);
     if (noteWidth >= MIN_NOTE_EMS * scale.fontSize) {
       return {...layout, noteColumn: {head: 'NOTES', width: noteWidth}};
     }
     layouts.push(layout);
   }
   return fitColumns(
-    layouts.find(layout => getSpareWidth(layout) >= 0) ?? layouts.at(-1),
+    layouts.find(layout => getRemainingWidth(layout) >= 0) ?? layouts.at(-1),
   );
 }

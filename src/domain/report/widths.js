@@ -19,14 +19,17 @@ export function shrinkWidths(preferredWidths, availableWidth) {
   return preferredWidths;
 }
 
-/** Like `shrinkWidths`, then adds an equal part of any spare width, up to `maxGrowth`. */
+/** Like `shrinkWidths`, then adds an equal part of the remaining width, up to `maxGrowth`. */
 export function fitWidths(
   preferredWidths,
   availableWidth,
   maxGrowth = Infinity,
 ) {
   const widths = shrinkWidths(preferredWidths, availableWidth);
-  const spareWidth = availableWidth - sumValues(widths);
-  const growth = Math.min(Math.floor(spareWidth / widths.length), maxGrowth);
+  const remainingWidth = availableWidth - sumValues(widths);
+  const growth = Math.min(
+    Math.floor(remainingWidth / widths.length),
+    maxGrowth,
+  );
   return widths.map(width => width + growth);
 }

@@ -1,3 +1,4 @@
+import {getCastPrimaryName} from '../cast';
 import {getFrameRateDefinition} from '../frameRates';
 import {removeWavExtension} from '../wavFileName';
 
@@ -29,7 +30,8 @@ function formatSetup({scene, slate}) {
 
 /** `Lav 1 - Mara`. */
 function formatTrack({name, character, castName}) {
-  return [name.trim(), character || castName].filter(Boolean).join(' - ');
+  const primaryName = getCastPrimaryName({character, name: castName});
+  return [name.trim(), primaryName].filter(Boolean).join(' - ');
 }
 
 function listValues({project, day, trackIndexes}, row) {

@@ -64,18 +64,18 @@ it('quotes a note that a semicolon would split', () => {
 });
 
 describe('importing the export', () => {
-  it.each(FRAME_RATES)('gives back a day at %s', frameRate => {
+  it.each(FRAME_RATES)('round-trips a day at %s', frameRate => {
     const model = buildShootModel({takeCount: 30, project: {frameRate}});
     expect(reimportRows(model)).toEqual(model.rows);
   });
 
-  it('gives back only this day of a project', () => {
+  it('round-trips only this day of a project', () => {
     const model = buildShootModel({takeCount: 3});
     const otherModel = buildShootModel({takeCount: 5, day: {dayNumber: 13}});
     expect(reimportRows(model, otherModel)).toEqual(model.rows);
   });
 
-  it('gives back any takes', () => {
+  it('round-trips any takes', () => {
     const text = fc
       .string({unit: fc.constantFrom(...'\'"=+-@,;\t\n 1Aë雨'), maxLength: 5})
       .map(value => value.trim());
@@ -106,7 +106,7 @@ describe('importing the export', () => {
     );
   });
 
-  it('gives back a night shoot in its order', () => {
+  it('round-trips a night shoot in its order', () => {
     const model = buildModel(
       ['22:00:00:00', '01:00:00:00'].map(startTc => ({startTc})),
     );

@@ -4,13 +4,13 @@ import {removeWavExtension} from '../wavFileName';
 const TOKEN_PATTERN = /\d+|[^\d\s\-_./]+/g;
 
 /** Equal for scene `12A`, scene `012-a`, and scene `12` with slate `A`. */
-export function getSetupKey({scene, slate}) {
+export function getLooseSetupKey({scene, slate}) {
   const tokens = `${scene} ${slate}`.toUpperCase().match(TOKEN_PATTERN) ?? [];
   return tokens.map(token => token.replace(/^0+(?=\d)/, '')).join(' ');
 }
 
 export function getLabelKey(label) {
-  return `${getSetupKey(label)}\n${label.take}`;
+  return `${getLooseSetupKey(label)}\n${label.take}`;
 }
 
 export function getFileNameKey(fileName) {

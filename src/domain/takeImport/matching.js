@@ -1,15 +1,14 @@
 import {FILE_NAME_SOURCE} from '../records';
-import {splitTimecode} from '../timecode';
+import {convertToSeconds, SECONDS_PER_DAY, splitTimecode} from '../timecode';
 import {getFileNameKey, getLabelKey, groupByKeys} from './keys';
 
-const SECONDS_PER_DAY = 24 * 60 * 60;
 // A file counter can restart on a new card, so a name can recur later in the day.
 const MAX_RELABELLED_DISTANCE_SECONDS = 5 * 60;
 const TIE_BREAK_FIELDS = ['take', 'fileName', 'note', 'circled', 'falseStart'];
 
 function getSeconds(timecode) {
   const fields = splitTimecode(timecode ?? '');
-  return fields && fields.hours * 3600 + fields.minutes * 60 + fields.seconds;
+  return fields && convertToSeconds(fields);
 }
 
 /** The shorter way around the clock, or null unless both times exist. */
@@ -160,14 +159,14 @@ export function matchTakes(loggedTakes, recordedTakes) {
   const recorded = recordedTakes.map(take =>
     createCandidate(take, take.isExportedTake ? [] : take.fileNames),
   );
-  const ofThisDay = recorded.filter(({take}) => !take.isOtherDay);
-  const ofOtherDays = recorded.filter(({take}) => take.isOtherDay);
+  const sameDayCandidates = recorded.filter(({take}) => !take.isOtherDay);
+  const otherDayCandidates = recorded.filter(({take}) => take.isOtherDay);
 
   for (const rule of EXACT_RULES) {
-    applyRule(rule, logged, [...ofThisDay, ...ofOtherDays]);
+    applyRule(rule, logged, [...sameDayCandidates, ...otherDayCandidates]);
   }
   // Names and labels recur on other days, whose files get only the takes that remain.
-  for (const candidates of [ofThisDay, ofOtherDays]) {
+  for (const candidates of [sameDayCandidates, otherDayCandidates]) {
     for (const rule of LOOSE_RULES) {
       applyRule(rule, logged, candidates);
     }

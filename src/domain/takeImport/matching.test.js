@@ -73,7 +73,7 @@ it('gives a take to this day’s file before another day’s', () => {
   ).toEqual([-1, 0]);
 });
 
-it('tells duplicate takes without a timecode apart by their notes', () => {
+it('distinguishes duplicate takes without a timecode by their notes', () => {
   const rows = ['second', 'first'].map(note => ({
     note,
     startTc: '',

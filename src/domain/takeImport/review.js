@@ -1,6 +1,6 @@
 import {isConflict, listDifferences} from './differences';
 import {mergeRecordings} from './grouping';
-import {getSetupKey} from './keys';
+import {getLooseSetupKey} from './keys';
 import {matchTakes} from './matching';
 import {arrangeRecordedTakes} from './shootingDays';
 
@@ -20,7 +20,7 @@ function getSetup(recorded, loggedSetups) {
   }
   const [, scene = recorded.scene, slate = ''] =
     SCENE_AND_SLATE_PATTERN.exec(recorded.scene) ?? [];
-  return loggedSetups.get(getSetupKey(recorded)) ?? {scene, slate};
+  return loggedSetups.get(getLooseSetupKey(recorded)) ?? {scene, slate};
 }
 
 function getStatus(logged, differences) {
@@ -42,7 +42,7 @@ function getStatus(logged, differences) {
 export function buildImportReview({recordings, day, takes, castById}) {
   const loggedSetups = new Map(
     takes.map(({scene, slate}) => [
-      getSetupKey({scene, slate}),
+      getLooseSetupKey({scene, slate}),
       {scene, slate},
     ]),
   );

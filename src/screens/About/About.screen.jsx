@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {SectionList, View} from 'react-native';
 import {version} from '../../../package.json';
 import Badge from '../../components/common/Badge';
+import CardRow from '../../components/common/CardRow';
 import ListRow from '../../components/common/ListRow';
 import Logo from '../../components/common/Logo';
 import Sheet from '../../components/common/Sheet';
@@ -57,19 +58,14 @@ export default function AboutScreen() {
   const entry = licenseSheet.subject;
 
   const renderItem = ({item, index, section}) => (
-    <View
-      style={[
-        styles.row,
-        index === 0 && styles.firstRow,
-        index === section.data.length - 1 && styles.lastRow,
-      ]}>
+    <CardRow index={index} rowCount={section.data.length}>
       <ListRow
         title={item.name}
         subtitle={describeEntry(item)}
         hasChevron
         onPress={() => licenseSheet.openWith(item)}
       />
-    </View>
+    </CardRow>
   );
 
   return (

@@ -1,5 +1,6 @@
 import {InvalidResponseError} from '../../api/client';
 import {CLOUD_FAILURE, CloudError} from '../../domain/delivery/cloudFailure';
+import {rejectAfterTimeout} from '../timeouts';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -45,18 +46,17 @@ function getFailure(error) {
  */
 export async function runRequest(sendRequest) {
   const controller = new AbortController();
-  let timeoutId;
-  const timeout = new Promise((_resolve, reject) => {
-    timeoutId = setTimeout(() => {
-      reject(new CloudError(CLOUD_FAILURE.timeout));
-      controller.abort();
-    }, REQUEST_TIMEOUT_MS);
-  });
+  const timeoutError = new CloudError(CLOUD_FAILURE.timeout);
   try {
-    return await Promise.race([timeout, sendRequest(controller.signal)]);
+    return await rejectAfterTimeout(
+      sendRequest(controller.signal),
+      REQUEST_TIMEOUT_MS,
+      timeoutError,
+    );
   } catch (error) {
+    if (error === timeoutError) {
+      controller.abort();
+    }
     throw new CloudError(getFailure(error), {cause: error});
-  } finally {
-    clearTimeout(timeoutId);
   }
 }

@@ -9,7 +9,7 @@ const PDF_SIGNATURE = '%PDF-';
 const SIGNATURE_SEARCH_BYTES = 1024;
 
 /** `reason` is 'empty', 'tooLarge', 'notPdf' or 'copyFailed'. `fileName` can be null. */
-export class DocumentImportError extends Error {
+class DocumentImportError extends Error {
   constructor(reason, fileName, options) {
     super(`Cannot import ${fileName}: ${reason}`, options);
     this.name = 'DocumentImportError';

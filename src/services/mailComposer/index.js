@@ -1,4 +1,4 @@
-import {convertPathToFileUri} from '../pathToFileUri';
+import {convertPathToFileUri} from '../fileUri';
 
 const getBaseName = absolutePath =>
   absolutePath.slice(

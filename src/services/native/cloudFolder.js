@@ -1,5 +1,5 @@
 import {createCloudFolder} from '../cloudFolder';
-import {convertPathToFileUri} from '../pathToFileUri';
+import {convertPathToFileUri} from '../fileUri';
 
 export function createNativeCloudFolder() {
   return createCloudFolder({

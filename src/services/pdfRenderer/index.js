@@ -1,4 +1,5 @@
 import {createId} from '../../domain/records';
+import {rejectAfterTimeout} from '../timeouts';
 
 // iOS has no timeout, and never settles when its web view fails to load.
 export const RENDER_TIMEOUT_MS = 60_000;
@@ -7,22 +8,12 @@ export const RENDER_TIMEOUT_MS = 60_000;
 export function createPdfRenderer({generatePDF, fileSystem}) {
   let queue = Promise.resolve();
 
-  async function convertWithTimeout(options) {
-    let timeoutId;
-    const timeout = new Promise((_resolve, reject) => {
-      timeoutId = setTimeout(
-        () =>
-          reject(
-            new Error(`generatePDF timed out after ${RENDER_TIMEOUT_MS} ms`),
-          ),
-        RENDER_TIMEOUT_MS,
-      );
-    });
-    try {
-      return await Promise.race([generatePDF(options), timeout]);
-    } finally {
-      clearTimeout(timeoutId);
-    }
+  function convertWithTimeout(options) {
+    return rejectAfterTimeout(
+      generatePDF(options),
+      RENDER_TIMEOUT_MS,
+      new Error(`generatePDF timed out after ${RENDER_TIMEOUT_MS} ms`),
+    );
   }
 
   async function convertHtml({html, widthPoints, heightPoints}) {

@@ -9,7 +9,7 @@ const MAX_ANDROID_READ_POSITION = 2 ** 31 - 1;
 const HEADER_BYTES = 16 * 1024;
 
 /**
- * Picks files and reads them where they lie, over the APIs of @react-native-documents/picker
+ * Picks files and reads them without a copy, over the APIs of @react-native-documents/picker
  * (`library`), @dr.pogodin/react-native-fs and react-native-blob-util (`sliceFile`).
  */
 export function createRecorderFilePicker({library, fileSystem, sliceFile}) {

@@ -1,12 +1,9 @@
 import {Buffer} from 'buffer';
+import {START_TIME} from '../../../test/fakeClock';
 import {BLE_ERROR_CODE} from '../../../test/fakes/bleManager';
 import {createFakeRecorder} from '../../../test/fakes/recorder';
 import {advanceTime} from '../../../test/interactions';
-import {
-  advanceClockOnly,
-  operateDevice,
-  START_TIME,
-} from '../../../test/recorderScenario';
+import {advanceClockOnly, operateDevice} from '../../../test/recorderScenario';
 import {getTimecodeAt} from '../../domain/runningTimecode';
 
 const DIM_COMMAND = {type: 'ledBrightness', value: 1};

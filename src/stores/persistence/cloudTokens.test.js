@@ -39,7 +39,7 @@ describe('signing in', () => {
     ({services, store} = await startSeededStore());
   });
 
-  it('lasts across a restart', async () => {
+  it('persists across a restart', async () => {
     await saveSettings(store, SIGNED_IN);
 
     expect(await getSettingsAfterRestart(services)).toMatchObject(SIGNED_IN);

@@ -60,7 +60,7 @@ it('keeps the row across edits of its day and restarts', async () => {
   expect(rows.get(DAMAGED_KEY)).toBe(TRUNCATED_JSON);
 });
 
-it('keeps its memo file while the memo file of a deleted take goes', async () => {
+it('keeps its memo file when that of another take is deleted', async () => {
   await startAndDispatch(removeTake({dayId: DAY_ID, takeId: LAST_TAKE.id}));
   await startStore(services);
 

@@ -1,4 +1,5 @@
 import {persistStore} from 'redux-persist';
+import {watchTimeout} from '../../services/timeouts';
 import {persistedReducers} from '../reducers';
 import {
   setDamagedTakes,
@@ -10,7 +11,6 @@ import {createFileCleaner} from './fileCleaner';
 import {LOAD_FAILURE} from './LoadError';
 import {loadState} from './loadState';
 import {createStateSaver} from './stateSaver';
-import {watchTimeout} from './watchTimeout';
 
 const LOAD_TIMEOUT_MS = 30_000;
 const PERSISTED_SLICE_NAMES = Object.keys(persistedReducers);

@@ -1,6 +1,6 @@
+import {watchTimeout} from '../../services/timeouts';
 import {writeCloudTokens} from './cloudTokens';
 import {createRowWriter} from './rowWriter';
-import {watchTimeout} from './watchTimeout';
 
 const WRITE_TIMEOUT_MS = 15_000;
 

@@ -1,10 +1,7 @@
 import {CONNECTION} from '../../../constants/recorder';
-import {getNextLabel} from '../../../domain/takeNumbering';
 import {PERMISSION_STATUS} from '../../../services/permissions';
 import {updateSettings} from '../settings';
 import {selectSettings} from '../settings/selectors';
-import {updateTake} from '../takes';
-import {selectTakesByDayId} from '../takes/selectors';
 import {selectLinkStatus} from './selectors';
 import {setPermissionDenied} from '.';
 
@@ -49,16 +46,4 @@ export const disconnectBridge =
   (dispatch, _getState, {recorderLink}) => {
     recorderLink.disconnect();
     dispatch(updateSettings({lastBridge: null}));
-  };
-
-/** Makes `take` the next take of `setup`, and returns its new label. */
-export const relabelTake =
-  ({id: takeId, dayId}, setup) =>
-  (dispatch, getState) => {
-    const otherTakes = selectTakesByDayId(getState(), dayId).filter(
-      ({id}) => id !== takeId,
-    );
-    const label = getNextLabel(otherTakes, setup);
-    dispatch(updateTake({dayId, takeId, changes: label}));
-    return label;
   };

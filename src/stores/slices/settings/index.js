@@ -17,7 +17,7 @@ export const DEFAULT_SETTINGS = {
   cloudEmail: '',
   cloudFolder: 'Sound Reports',
   cloudConnected: false,
-  // {accessToken, refreshToken}. Persisted through secureStorage only.
+  // {serverUrl, accessToken, refreshToken}. Persisted through secureStorage only.
   cloudTokens: null,
   isMicrophoneDenied: false,
   // {id, name} of the bridge to reconnect to.

@@ -57,3 +57,15 @@ export const editTake =
       );
     }
   };
+
+/** Makes `take` the next take of `setup`, and returns its new label. */
+export const relabelTake =
+  ({id: takeId, dayId}, setup) =>
+  (dispatch, getState) => {
+    const otherTakes = selectTakesByDayId(getState(), dayId).filter(
+      ({id}) => id !== takeId,
+    );
+    const label = getNextLabel(otherTakes, setup);
+    dispatch(updateTake({dayId, takeId, changes: label}));
+    return label;
+  };

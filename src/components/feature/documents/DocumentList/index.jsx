@@ -1,5 +1,6 @@
 import {SectionList, View} from 'react-native';
 import {describeDocument} from '../../../../domain/documents';
+import CardRow from '../../../common/CardRow';
 import IconButton from '../../../common/IconButton';
 import ListRow from '../../../common/ListRow';
 import Section from '../../../common/Section';
@@ -8,16 +9,12 @@ import styles from './style';
 const KIND_ICONS = {callsheet: 'calendar-clock', script: 'script-text-outline'};
 
 const renderSectionHeader = ({section}) => <Section title={section.title} />;
+const renderSectionFooter = () => <View style={styles.sectionFooter} />;
 
 /** `sections` is a `groupDocuments` result. The rows of a section are drawn as one card. */
 export default function DocumentList({sections, days, onOpen, onOpenMenu}) {
   const renderRow = ({item: document, index, section}) => (
-    <View
-      style={[
-        styles.row,
-        index === 0 && styles.firstRow,
-        index === section.data.length - 1 && styles.lastRow,
-      ]}>
+    <CardRow index={index} rowCount={section.data.length}>
       <ListRow
         icon={KIND_ICONS[document.kind]}
         title={document.title}
@@ -31,7 +28,7 @@ export default function DocumentList({sections, days, onOpen, onOpenMenu}) {
         }
         onPress={() => onOpen(document)}
       />
-    </View>
+    </CardRow>
   );
 
   return (
@@ -40,6 +37,7 @@ export default function DocumentList({sections, days, onOpen, onOpenMenu}) {
       initialNumToRender={20}
       stickySectionHeadersEnabled={false}
       renderSectionHeader={renderSectionHeader}
+      renderSectionFooter={renderSectionFooter}
       renderItem={renderRow}
       contentContainerStyle={styles.content}
     />

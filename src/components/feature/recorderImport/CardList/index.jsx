@@ -3,10 +3,11 @@ import {useImperativeHandle, useRef} from 'react';
 import {View} from 'react-native';
 import {formatNumber, joinDetails} from '../../../../domain/formats';
 import Button from '../../../common/Button';
+import CardRow from '../../../common/CardRow';
 import Text from '../../../common/Text';
 import styles from './style';
 
-const DISABLED = {disabled: true};
+const NO_SCROLL_ANCHORING = {disabled: true};
 const HEADING_INDEX = -1;
 
 function listRows(sections) {
@@ -42,14 +43,9 @@ function renderRow({item: {section, index}}) {
           )}
         </View>
       ) : (
-        <View
-          style={[
-            styles.row,
-            index === 0 && styles.firstRow,
-            index === values.length - 1 && styles.lastRow,
-          ]}>
+        <CardRow index={index} rowCount={values.length}>
           {renderValue(values[index])}
-        </View>
+        </CardRow>
       )}
     </View>
   );
@@ -82,7 +78,7 @@ export default function CardList({ref, header, sections}) {
       renderItem={renderRow}
       ListHeaderComponent={<View style={styles.column}>{header}</View>}
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={DISABLED}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
     />
   );
 }

@@ -1,11 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {
-  colors,
-  contentColumn,
-  radii,
-  sizes,
-  spacing,
-} from '../../../../constants/theme';
+import {contentColumn, sizes, spacing} from '../../../../constants/theme';
 
 export default StyleSheet.create({
   content: {paddingBottom: spacing.sm},
@@ -18,20 +12,4 @@ export default StyleSheet.create({
   },
   title: {flex: 1},
   action: {marginRight: -spacing.sm},
-  row: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderTopColor: colors.surface,
-    backgroundColor: colors.surface,
-  },
-  firstRow: {
-    borderTopColor: colors.border,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: {
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
 });

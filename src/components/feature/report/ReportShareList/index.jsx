@@ -3,7 +3,7 @@ import Card from '../../../common/Card';
 import ListRow from '../../../common/ListRow';
 import Section from '../../../common/Section';
 
-/** The share menu's items as a card, for a layout that has room for them. */
+/** The share menu's items as a card, for the split view. */
 export default function ReportShareList({dayId}) {
   const items = useReportShareItems(dayId);
   return (

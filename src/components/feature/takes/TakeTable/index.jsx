@@ -9,7 +9,7 @@ import TableHead from './TableHead';
 
 const ROW_HEIGHT = 56;
 const WIDE_MIN_WIDTH = 600;
-const DISABLED = {disabled: true};
+const NO_SCROLL_ANCHORING = {disabled: true};
 
 const getTakeId = take => take.id;
 
@@ -74,7 +74,7 @@ export default function TakeTable({
             renderItem={renderTake}
 
             keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={DISABLED}
+            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
 
             {...(followsNewest && scrollProps)}
           />

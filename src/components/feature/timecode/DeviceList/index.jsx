@@ -10,7 +10,7 @@ import DeviceListHeader from './DeviceListHeader';
 import DeviceMenu from './DeviceMenu';
 import styles from './style';
 
-const DISABLED = {disabled: true};
+const NO_SCROLL_ANCHORING = {disabled: true};
 const getDeviceId = device => device.id;
 
 /** The devices of `masterUnit`, a `useMasterUnit` result. `header` scrolls with them. */
@@ -31,7 +31,7 @@ export default function DeviceList({
         data={devices}
         numColumns={columnCount}
         keyExtractor={getDeviceId}
-        maintainVisibleContentPosition={DISABLED}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
         renderItem={({item}) => (
           <View style={styles.cell}>
