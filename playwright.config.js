@@ -1,5 +1,6 @@
 import {defineConfig} from '@playwright/test';
 import {findChromium} from './dev/chromium';
+import {API_WEB_SERVER} from './e2e/support/apiServer';
 import {VIEWPORTS} from './test/viewports';
 
 const previewPort = Number(process.env.PREVIEW_PORT ?? 4173);
@@ -33,6 +34,7 @@ export default defineConfig({
     })),
   ],
   webServer: [
+    API_WEB_SERVER,
     {
       command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions} --port ${previewPort} --strictPort`,
       env: {NODE_ENV: 'development'},

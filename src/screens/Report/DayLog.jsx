@@ -87,12 +87,14 @@ export default function DayLog({day, frameRate, selectedTakeId, onOpenTake}) {
               icon="clipboard-text-outline"
               title="No takes yet"
               message="Tap New take when sound rolls. After the first, each take is one tap."
-              secondaryAction={{
-                label: 'Import from recorder',
-                icon: 'tray-arrow-down',
-                isCompact: true,
-                onPress: openImport,
-              }}
+              secondaryAction={
+                !isShort && {
+                  label: 'Import from recorder',
+                  icon: 'tray-arrow-down',
+                  isCompact: true,
+                  onPress: openImport,
+                }
+              }
             />
           }
           {...tableProps}
