@@ -2,6 +2,7 @@
 
 import {Buffer} from 'buffer';
 import {getFramesPerDay} from '../../domain/timecode';
+import {checkRange, createEnumField} from '../binaryFields';
 
 const MAGIC = 0x5453544d; // "TSTM"
 const VERSION = 1;
@@ -17,33 +18,17 @@ const JAM_STATES = ['off', 'jamming', 'locked'];
 const RESULTS = ['accepted', 'refused'];
 const BOOLEANS = [false, true];
 
-function assertInRange(name, value, minimum, maximum) {
-  if (!(value >= minimum && value <= maximum)) {
-    throw new RangeError(
-      `${name} must be between ${minimum} and ${maximum}, received ${value}`,
-    );
-  }
-  return value;
-}
-
 function encodeUint32(value) {
   const buffer = Buffer.alloc(4);
   buffer.writeUInt32BE(value);
   return [...buffer];
 }
 
-function encodeEnum(values, value) {
-  if (!values.includes(value)) {
-    throw new RangeError(
-      `value must be one of ${values.join(', ')}, received ${value}`,
-    );
-  }
-  return values.indexOf(value);
-}
+const encodeEnum = (values, value) => createEnumField(values).encode(value)[0];
 
 function encodeString(text, maxByteCount) {
   const bytes = Buffer.from(text, 'utf8');
-  return [assertInRange('byteCount', bytes.length, 0, maxByteCount), ...bytes];
+  return [checkRange(bytes.length, 0, maxByteCount), ...bytes];
 }
 
 const encodeTimecode = ({frameRate, frameIndex, phaseMs}) => [
@@ -81,19 +66,18 @@ function createReader(buffer) {
   let offset = 0;
   function readBytes(byteCount) {
     const start = offset;
-    offset = assertInRange('offset', start + byteCount, 0, buffer.length);
+    offset = checkRange(start + byteCount, 0, buffer.length);
     return buffer.slice(start, offset);
   }
   const readUint8 = () => readBytes(1)[0];
   return {
     readUint8,
     readUint32: () => readBytes(4).readUInt32BE(0),
-    readEnum: values =>
-      values[assertInRange('code', readUint8(), 0, values.length - 1)],
+    readEnum: values => createEnumField(values).decode(readBytes),
     readString: (minByteCount, maxByteCount) =>
-      readBytes(
-        assertInRange('byteCount', readUint8(), minByteCount, maxByteCount),
-      ).toString('utf8'),
+      readBytes(checkRange(readUint8(), minByteCount, maxByteCount)).toString(
+        'utf8',
+      ),
     isAtEnd: () => offset === buffer.length,
   };
 }
@@ -101,13 +85,13 @@ function createReader(buffer) {
 function readTimecode(reader) {
   const frameRate = reader.readEnum(FRAME_RATES);
   const frameIndex = reader.readUint32();
-  assertInRange('frameIndex', frameIndex, 0, getFramesPerDay(frameRate) - 1);
+  checkRange(frameIndex, 0, getFramesPerDay(frameRate) - 1);
   return {frameRate, frameIndex, phaseMs: reader.readUint8()};
 }
 
 function readBattery(reader) {
   const value = reader.readUint8();
-  return value === NO_BATTERY ? null : assertInRange('battery', value, 0, 100);
+  return value === NO_BATTERY ? null : checkRange(value, 0, 100);
 }
 
 const readDevice = reader => ({

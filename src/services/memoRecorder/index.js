@@ -1,4 +1,5 @@
 import {MAX_MEMO_DURATION_MS} from '../../constants/limits';
+import {createSerialQueue} from '../serialQueue';
 
 const PROGRESS_INTERVAL_SECONDS = 0.1;
 // An interruption on iOS, such as a phone call, only ends the progress events.
@@ -81,19 +82,17 @@ async function runPlayer(sound, {path, signal, onProgress}) {
  * take `{path, signal, onProgress}`: `path` is absolute, and aborting `signal` stops.
  */
 export function createMemoRecorder(sound) {
-  let previousSession = Promise.resolve();
+  const enqueueTask = createSerialQueue();
 
   // The library has one audio session and one slot for each listener, so sessions never overlap.
   function enqueueSession(runSession, options) {
-    const session = previousSession.then(() => {
+    return enqueueTask(() => {
       if (options.signal.aborted) {
         return undefined;
       }
       sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
       return runSession(sound, options);
     });
-    previousSession = Promise.allSettled([session]);
-    return session;
   }
 
   return {

@@ -1,4 +1,5 @@
 import {createId} from '../../domain/records';
+import {createSerialQueue} from '../serialQueue';
 import {rejectAfterTimeout} from '../timeouts';
 
 // iOS has no timeout, and never settles when its web view fails to load.
@@ -6,7 +7,7 @@ export const RENDER_TIMEOUT_MS = 60_000;
 
 /** Prints HTML to PDF files, over `generatePDF` of react-native-html-to-pdf. */
 export function createPdfRenderer({generatePDF, fileSystem}) {
-  let queue = Promise.resolve();
+  const enqueueTask = createSerialQueue();
 
   function convertWithTimeout(options) {
     return rejectAfterTimeout(
@@ -41,10 +42,6 @@ export function createPdfRenderer({generatePDF, fileSystem}) {
      * Resolves the absolute path of a temporary file. Calls run one at a time:
      * a concurrent call is rejected on Android, and abandons the first on iOS.
      */
-    renderPdf(request) {
-      const conversion = queue.then(() => convertHtml(request));
-      queue = Promise.allSettled([conversion]);
-      return conversion;
-    },
+    renderPdf: request => enqueueTask(() => convertHtml(request)),
   };
 }

@@ -12,7 +12,7 @@ import {
   createEnumField,
   createIntegerField,
   createStructField,
-} from './binaryFields';
+} from '../binaryFields';
 
 // Both directions of the protocol in docs/bridge-protocol.md.
 
