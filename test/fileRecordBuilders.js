@@ -42,6 +42,7 @@ export function buildReport({projectId = PROJECT_ID, ...fields} = {}) {
     uploadState: 'none',
     uploadedPath: null,
     shareUrl: null,
+    hasEarlierUpload: false,
     error: null,
     ...fields,
   };

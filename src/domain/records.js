@@ -96,6 +96,8 @@ export function createTakeRecord(fields) {
     fileNameSource: FILE_NAME_SOURCE.predicted,
     // A typed take number is never renumbered.
     isTakeNumberTyped: false,
+    // A typed start timecode is never overwritten by a recording.
+    isStartTcTyped: false,
     areTracksEdited: false,
     ...fields,
   };

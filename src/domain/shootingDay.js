@@ -19,6 +19,15 @@ function isNightShootRunning(takes, nowMs) {
     .every((timeMs, index) => timeMs - timesMs[index] < MAX_BREAK_MS);
 }
 
+function findLastLoggedDay(days, takesByDayId) {
+  const getLastTimeMs = day =>
+    Date.parse(takesByDayId[day.id].at(-1).createdAt);
+  return days
+    .filter(day => takesByDayId[day.id].length > 0)
+    .sort((a, b) => getLastTimeMs(a) - getLastTimeMs(b))
+    .at(-1);
+}
+
 /**
  * Returns the day that is being shot at `nowMs`, or undefined. It can differ from the
  * current day, which is the one on screen. `days` is one project, by ascending day number.
@@ -32,6 +41,11 @@ export function findShootingDay(days, takesByDayId, nowMs) {
       isNightShootRunning(takesByDayId[day.id], nowMs));
   const isInUse = day => day.isCurrent || takesByDayId[day.id].length > 0;
 
+  // Adding today's day during a night shoot, for its call sheet, does not end that night.
+  const lastLoggedDay = findLastLoggedDay(days.filter(isRunning), takesByDayId);
+  if (lastLoggedDay?.date === yesterday) {
+    return lastLoggedDay;
+  }
   return (
     days.findLast(day => isRunning(day) && isInUse(day)) ??
     days.find(day => day.date === today) ??

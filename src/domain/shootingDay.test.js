@@ -98,3 +98,13 @@ it('does not continue yesterday after a correction in the morning', () => {
     ),
   ).toBe('09');
 });
+
+it('continues a night shoot after today was added and became current', () => {
+  expect(
+    findShootingDate(
+      '09T00:31',
+      {date: '08', takeTimes: ['08T23:50']},
+      {date: '09', isCurrent: true},
+    ),
+  ).toBe('08');
+});

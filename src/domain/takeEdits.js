@@ -11,6 +11,9 @@ export function completeTakeChanges(takes, take, changes) {
   if ('take' in changes) {
     allChanges.isTakeNumberTyped = true;
   }
+  if ('startTc' in changes) {
+    allChanges.isStartTcTyped = changes.startTc !== '';
+  }
   if ('fileName' in changes) {
     allChanges.fileNameSource = FILE_NAME_SOURCE.typed;
   }

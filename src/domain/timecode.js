@@ -1,6 +1,9 @@
 import Timecode from 'smpte-timecode';
 import {getFrameRateDefinition} from './frameRates';
 
+/** En dashes, because the monospaced font joins hyphens into ligatures. */
+export const NO_TIMECODE = '––:––:––:––';
+
 const TIMECODE_PATTERN = /^(\d\d)[:.;]?(\d\d)[:.;]?(\d\d)[:.;]?(\d\d)$/;
 export const SECONDS_PER_DAY = 24 * 60 * 60;
 // Drop-frame skips 2 labels in 54 minutes of each hour.
@@ -116,4 +119,9 @@ export function hasInvalidTimecode(take, frameRate) {
   return [take.startTc, take.endTc].some(
     text => text && !isValidTimecode(text, frameRate),
   );
+}
+
+/** True when the end is more than 12 hours after the start, which means that it precedes the start. */
+export function isEndBeforeStart({startTc, endTc}, frameRate) {
+  return getDurationSeconds(startTc, endTc, frameRate) > SECONDS_PER_DAY / 2;
 }

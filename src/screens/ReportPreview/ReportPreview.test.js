@@ -158,6 +158,7 @@ describe('the report status on the Report tab', () => {
 
   it.each([
     ['Report up to date', {}],
+    ['Upload outdated', {hasEarlierUpload: true}],
     ['Report delivered', {uploadState: 'uploaded'}],
     ['Upload failed', {uploadState: 'failed'}],
     ['Report outdated', {uploadState: 'uploaded', isOutdated: true}],

@@ -3,7 +3,6 @@ import {
   getEndTimecode,
   getRecordingTakeFields,
 } from '../../../domain/recordings';
-import {FILE_NAME_SOURCE} from '../../../domain/records';
 import {selectDayById} from '../days/selectors';
 import {selectProjectById} from '../projects/selectors';
 import {updateSettings} from '../settings';
@@ -16,11 +15,13 @@ import {
   selectTrackTemplate,
 } from '../trackTemplates/selectors';
 import {copyTracksToTemplate} from '../trackTemplates/thunks';
+import {selectRecordingTarget} from './awaitingTakes';
 import {ensureLogDay} from './logDay';
-import {selectIsMadeDuringConnection, selectTakeOfRecording} from './selectors';
+import {selectTakeOfRecording} from './selectors';
 import {addMissedRecordings, NOTICE, setMissedAt, showNotice} from '.';
 
 const MAX_SESSION_COUNT = 8;
+const MISSED_RESULT = {dayId: null, isMissed: true};
 
 const selectLastRecording = (state, sessionId) =>
   selectSettings(state).lastRecordings.find(
@@ -37,14 +38,6 @@ const saveLastRecording = entry => (dispatch, getState) => {
 
 const selectFrameRateOfDay = (state, dayId) =>
   selectProjectById(state, selectDayById(state, dayId).projectId).frameRate;
-
-// A take with a typed or imported file name, or from before a missed recording, describes another file.
-const selectIsAwaitingRecording = (state, take) =>
-  selectIsMadeDuringConnection(state, take) &&
-  Date.parse(take.createdAt) >= state.recorder.missedAtMs &&
-  !take.recordingId &&
-  !take.endTc &&
-  take.fileNameSource === FILE_NAME_SOURCE.predicted;
 
 const addRecordedTake =
   ({id: dayId, projectId}, recording) =>
@@ -71,37 +64,39 @@ const fillTake =
     dispatch(updateTake({dayId, takeId, changes}));
   };
 
-/** Returns the id of the day that receives `recording`, or null. */
-const logRecordingStart =
-  (recording, {canFillNewestTake}) =>
-  (dispatch, getState) => {
-    const day = dispatch(ensureLogDay());
-    if (!day) {
-      return null;
+/** Returns `{dayId, isMissed}`. `dayId` is null when no day receives `recording`. */
+const logRecordingStart = (recording, context) => (dispatch, getState) => {
+  const day = dispatch(ensureLogDay());
+  if (!day) {
+    return {dayId: null, isMissed: false};
+  }
+  // The take exists if the app ended between the write of its row and that of `lastRecordings`.
+  if (!selectTakeOfRecording(getState(), day.id, recording)) {
+    const {take, isAmbiguous} = selectRecordingTarget(
+      getState(),
+      day.id,
+      recording,
+      context,
+    );
+    if (isAmbiguous) {
+      return MISSED_RESULT;
     }
-    // The take exists if the app ended between the write of its row and that of `lastRecordings`.
-    if (!selectTakeOfRecording(getState(), day.id, recording)) {
-      const newestTake = selectNewestTake(getState(), day.id);
-      dispatch(
-        canFillNewestTake && selectIsAwaitingRecording(getState(), newestTake)
-          ? fillTake(newestTake, recording)
-          : addRecordedTake(day, recording),
-      );
-    }
-    return day.id;
-  };
+    dispatch(
+      take ? fillTake(take, recording) : addRecordedTake(day, recording),
+    );
+  }
+  return {dayId: day.id, isMissed: false};
+};
 
 const handleNewRecording =
-  (recording, {newRecordingCount, isLoggable}) =>
+  (recording, {isLoggable, ...context}) =>
   (dispatch, getState) => {
     const {isAutoLogEnabled} = selectSettings(getState());
-    const missedCount = isLoggable ? newRecordingCount - 1 : newRecordingCount;
-    // After a missed recording, a take that was added by hand can belong to that one.
-    const canFillNewestTake = missedCount === 0;
-    const dayId =
+    const {dayId, isMissed} =
       isAutoLogEnabled && isLoggable
-        ? dispatch(logRecordingStart(recording, {canFillNewestTake}))
-        : null;
+        ? dispatch(logRecordingStart(recording, context))
+        : MISSED_RESULT;
+    const missedCount = context.newRecordingCount - (isMissed ? 0 : 1);
 
     const {sessionId, number} = recording;
     dispatch(saveLastRecording({sessionId, number, dayId, hasEnded: false}));
@@ -145,7 +140,13 @@ export const logRecorderState =
     if (newRecordingCount > 0) {
       const isLoggable =
         isRolling || (!isFirstState && newRecordingCount === 1);
-      dispatch(handleNewRecording(recording, {newRecordingCount, isLoggable}));
+      dispatch(
+        handleNewRecording(recording, {
+          newRecordingCount,
+          isRolling,
+          isLoggable,
+        }),
+      );
     }
     if (!isRolling) {
       dispatch(handleRecordingEnd(recording));

@@ -16,6 +16,11 @@ function recordTake(bridge) {
   bridge.stopTransport();
 }
 
+function logEditedTake(store, changes) {
+  const {id: takeId} = store.dispatch(logTake({dayId: DAY_ID}));
+  store.dispatch(editTake({dayId: DAY_ID, takeId, changes}));
+}
+
 describe('a recording', () => {
   it('adds the next take with the reported file name and start timecode', async () => {
     const {bridge, getTakes} = await openConnectedStore({
@@ -110,12 +115,30 @@ describe('a recording', () => {
 
   it('does not fill a take with a typed file name', async () => {
     const {bridge, store, getTakes} = await openConnectedStore();
-    const {id: takeId} = store.dispatch(logTake({dayId: DAY_ID}));
     const changes = {fileName: 'WILD007.WAV'};
-    store.dispatch(editTake({dayId: DAY_ID, takeId, changes}));
+    logEditedTake(store, changes);
     bridge.startRecording();
 
     expect(getTakes()).toMatchObject([changes, {fileName: 'NR12_T026.WAV'}]);
+  });
+
+  it('does not fill a take with a typed start timecode', async () => {
+    const {bridge, store, getTakes} = await openConnectedStore();
+    logEditedTake(store, {startTc: '07:30:00:00'});
+    bridge.startRecording();
+
+    expect(getTakes()).toMatchObject([
+      {startTc: '07:30:00:00'},
+      {startTc: '14:32:00:00'},
+    ]);
+  });
+
+  it('fills a take whose typed file name is its own', async () => {
+    const {bridge, store, getTakes} = await openConnectedStore();
+    logEditedTake(store, {fileName: 'NR12_T026'});
+    bridge.startRecording();
+
+    expect(getTakes()).toMatchObject([{fileName: 'NR12_T026.WAV'}]);
   });
 
   it('does not fill a take that has a recording', async () => {
@@ -232,6 +255,17 @@ describe('after a link loss', () => {
     expect(getTakes()).toMatchObject([{endTc: '14:32:08:00'}]);
   });
 
+  it('fills the take that was prepared before it with an ended recording', async () => {
+    const {bridge, store, getTakes, setInRange} = await openConnectedStore();
+    store.dispatch(logTake({dayId: DAY_ID}));
+    await setInRange(false);
+    await advanceTime(8000);
+    recordTake(bridge);
+    await setInRange(true);
+
+    expect(getTakes()).toMatchObject([{fileName: 'NR12_T026.WAV'}]);
+  });
+
   describe('that lasts 8 s', () => {
     let scenario;
 
@@ -281,6 +315,28 @@ describe('after a link loss', () => {
       expect(scenario.getTakes()).toMatchObject([
         take,
         {fileName: 'NR12_T026.WAV'},
+      ]);
+    });
+
+    it('reports an ended recording as missed when a take was added meanwhile', async () => {
+      recordTake(scenario.bridge);
+      const take = scenario.store.dispatch(logTake({dayId: DAY_ID}));
+      await scenario.setInRange(true);
+
+      expect(scenario.getTakes()).toEqual([take]);
+      expect(scenario.getNotice()).toMatchObject({recordingCount: 1});
+    });
+
+    it('adds no duplicate when the user added a take for each recording', async () => {
+      recordTake(scenario.bridge);
+      const take = scenario.store.dispatch(logTake({dayId: DAY_ID}));
+      scenario.bridge.startRecording();
+      scenario.store.dispatch(logTake({dayId: DAY_ID}));
+      await scenario.setInRange(true);
+
+      expect(scenario.getTakes()).toMatchObject([
+        take,
+        {fileName: 'NR12_T027.WAV'},
       ]);
     });
 

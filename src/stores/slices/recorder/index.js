@@ -25,6 +25,7 @@ const recorderSlice = createSlice({
     sessionId: null,
     // When the bridge last reported missed recordings, or a restart that can hide some.
     missedAtMs: 0,
+    linkLostAtMs: 0,
     isPermissionDenied: false,
     // {[kind]: {kind, ...fields}}
     notices: {},
@@ -38,6 +39,9 @@ const recorderSlice = createSlice({
     },
     setMissedAt(state, {payload: missedAtMs}) {
       state.missedAtMs = missedAtMs;
+    },
+    setLinkLostAt(state, {payload: linkLostAtMs}) {
+      state.linkLostAtMs = linkLostAtMs;
     },
     setPermissionDenied(state, {payload: isPermissionDenied}) {
       state.isPermissionDenied = isPermissionDenied;
@@ -66,6 +70,7 @@ const recorderSlice = createSlice({
 export const {
   addMissedRecordings,
   dismissNotice,
+  setLinkLostAt,
   setLinkStatus,
   setMissedAt,
   setPermissionDenied,

@@ -3,7 +3,14 @@ import {updateSettings} from '../settings';
 import {selectSettings} from '../settings/selectors';
 import {logRecorderState} from './autoLog';
 import {selectLinkStatus} from './selectors';
-import {dismissNotice, NOTICE, setLinkStatus, setMissedAt, showNotice} from '.';
+import {
+  dismissNotice,
+  NOTICE,
+  setLinkLostAt,
+  setLinkStatus,
+  setMissedAt,
+  showNotice,
+} from '.';
 
 /** `kind` is the NOTICE that gives the reason. */
 export const warnOfMissedRecordings = kind => (dispatch, getState) => {
@@ -18,6 +25,12 @@ export const applyLinkStatus = status => (dispatch, getState) => {
   const previousSessionId = getState().recorder.sessionId;
   const {bridge, recorder} = status;
   dispatch(setLinkStatus(status));
+  if (
+    previousStatus.connection === CONNECTION.connected &&
+    status.connection !== CONNECTION.connected
+  ) {
+    dispatch(setLinkLostAt(Date.now()));
+  }
   if (
     previousStatus.connection === CONNECTION.reconnecting &&
     status.connection === CONNECTION.lost

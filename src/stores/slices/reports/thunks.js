@@ -47,6 +47,7 @@ async function writeReport(
     throw new Error(`dayId ${dayId} was deleted during report generation`);
   }
 
+  const previousReport = selectReportByDayId(getState(), dayId);
   const report = {
     id: createId(),
     projectId,
@@ -57,6 +58,10 @@ async function writeReport(
     uploadState: 'none',
     uploadedPath: null,
     shareUrl: null,
+    // The cloud folder holds an earlier version, until this one is uploaded.
+    hasEarlierUpload:
+      previousReport?.uploadState === 'uploaded' ||
+      Boolean(previousReport?.hasEarlierUpload),
     error: null,
   };
   dispatch(saveReport(report));

@@ -49,6 +49,7 @@ describe('generateReport', () => {
       uploadState: 'none',
       uploadedPath: null,
       shareUrl: null,
+      hasEarlierUpload: false,
       error: null,
     });
   });
@@ -92,7 +93,10 @@ describe('generateReport', () => {
       updateReportUpload({dayId, reportId, changes: {uploadState: 'uploaded'}}),
     );
     await dispatchGenerate();
-    expect(getReport().uploadState).toBe('none');
+    expect(getReport()).toMatchObject({
+      uploadState: 'none',
+      hasEarlierUpload: true,
+    });
   });
 
   it('keeps the previous report and its file after a failure', async () => {

@@ -23,8 +23,14 @@ const STATUS_BY_UPLOAD_STATE = {
   failed: {label: 'Upload failed', dotColor: 'error', color: 'error'},
 };
 
-function getStatusProps({isOutdated, uploadState}) {
-  return isOutdated ? OUTDATED_STATUS : STATUS_BY_UPLOAD_STATE[uploadState];
+function getStatusProps({isOutdated, uploadState, hasEarlierUpload}) {
+  if (isOutdated) {
+    return OUTDATED_STATUS;
+  }
+  if (uploadState === 'none' && hasEarlierUpload) {
+    return {...OUTDATED_STATUS, label: 'Upload outdated'};
+  }
+  return STATUS_BY_UPLOAD_STATE[uploadState];
 }
 
 /** The state of a day's report in one line. Renders nothing before the first report. */
