@@ -54,3 +54,11 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* As on iOS: a long value ends in an ellipsis, and a multiline input grows with its text. */
+input {
+  text-overflow: ellipsis;
+}
+textarea {
+  field-sizing: content;
+}

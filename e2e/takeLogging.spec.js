@@ -139,3 +139,11 @@ test('keeps the newest take in view when the phone is rotated', async ({
   await page.setViewportSize(VIEWPORTS.landscape);
   await expect(getRow(app, '12 / A / 30')).toBeInViewport({ratio: 0.9});
 });
+
+test('logs one take for a double tap on Start scene', async ({app}) => {
+  await openDay(app, 1);
+  await app.pressButton('Next scene');
+  await app.getControl('button', 'Start scene').dblclick({delay: 30});
+  await app.pressButton('Search takes');
+  await expect(app.getText('2 takes')).toBeVisible();
+});

@@ -31,9 +31,10 @@ export default function useTakeLogging(day, onTakeLogged) {
   const {takeCount, nextLabel} = useSelector(state =>
     selectDaySummary(state, dayId),
   );
-  const hasRollingTake = useSelector(
-    state => selectRollingTake(state, dayId) !== undefined,
-  );
+  const rollingLabel = useSelector(state => {
+    const rollingTake = selectRollingTake(state, dayId);
+    return rollingTake && formatTakeLabel(rollingTake);
+  });
   // The subject is a request.
   const scenePrompt = useDisclosure();
   // The subject is `{request, editedTake}`.
@@ -87,7 +88,7 @@ export default function useTakeLogging(day, onTakeLogged) {
 
     if (rollingTake && request.setup) {
       relabelRollingTake(rollingTake, request.setup);
-    } else if (rollingTake && !request.rollingTake) {
+    } else if (rollingTake) {
       // The recorder has logged the requested take in the meantime.
       onTakeLogged(rollingTake);
     } else if (
@@ -120,7 +121,8 @@ export default function useTakeLogging(day, onTakeLogged) {
 
   return {
     hasTakes: takeCount > 0,
-    hasRollingTake,
+    rollingLabel,
+    getRollingTake: () => selectRollingTake(store.getState(), dayId),
     nextLabel,
     scenePrompt,
     trackPrompt,

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 import ROUTES from '../navigator/config/routeNames';
 import {
   selectNewestTake,
@@ -8,14 +8,20 @@ import {
 } from '../stores/slices/takes/selectors';
 import useLayout from './useLayout';
 
+const NEWEST_TAKE = {};
+
 /**
  * `openTake` shows a take in the editor: beside the table in split view, where
  * it becomes `selectedTake`, and otherwise on its own screen.
+ *
+ * A selection of the newest take follows automatic takes until `pinSelection`
+ * is called, so that a take is never replaced while it is being edited.
  */
 export default function useTakeSelection(dayId) {
+  const store = useStore();
   const navigation = useNavigation();
   const {isSplitView} = useLayout();
-  const [selection, setSelection] = useState({});
+  const [selection, setSelection] = useState(NEWEST_TAKE);
   const [previousDayId, setPreviousDayId] = useState(dayId);
   const selectedTake = useSelector(state =>
     isSplitView
@@ -26,23 +32,33 @@ export default function useTakeSelection(dayId) {
 
   if (dayId !== previousDayId) {
     setPreviousDayId(dayId);
-    setSelection({});
-  } else if (selectedTake && selectedTake.id !== selection.takeId) {
-    // Stores the default selection, so that an automatic take does not replace a take that is being edited.
-    setSelection({dayId: selectedTake.dayId, takeId: selectedTake.id});
+    setSelection(NEWEST_TAKE);
   }
 
   const openTake = useCallback(
     (take, {isSceneFocused = false} = {}) => {
       const target = {dayId: take.dayId, takeId: take.id, isSceneFocused};
       if (isSplitView) {
-        setSelection(target);
+        const isNewest =
+          take.id === selectNewestTake(store.getState(), dayId)?.id;
+        setSelection(isNewest && !isSceneFocused ? NEWEST_TAKE : target);
       } else {
         navigation.navigate(ROUTES.TakeEditor, target);
       }
     },
-    [isSplitView, navigation],
+    [dayId, isSplitView, navigation, store],
   );
 
-  return {selectedTake, isSceneFocused: selection.isSceneFocused, openTake};
+  function pinSelection() {
+    if (selection.takeId !== selectedTake.id) {
+      setSelection({dayId: selectedTake.dayId, takeId: selectedTake.id});
+    }
+  }
+
+  return {
+    selectedTake,
+    isSceneFocused: selection.isSceneFocused,
+    openTake,
+    pinSelection,
+  };
 }

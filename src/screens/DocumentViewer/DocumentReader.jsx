@@ -7,6 +7,7 @@ import DeleteDocumentDialog from '../../components/feature/documents/DeleteDocum
 import DocumentMenu from '../../components/feature/documents/DocumentMenu';
 import PageControls from '../../components/feature/documents/PageControls';
 import PdfViewer from '../../components/feature/documents/PdfViewer';
+import RecorderNotices from '../../components/feature/recorder/RecorderNotices';
 import useDisclosure from '../../hooks/useDisclosure';
 import useLayout from '../../hooks/useLayout';
 import {updateDocument} from '../../stores/slices/documents';
@@ -56,6 +57,7 @@ export default function DocumentReader({document}) {
           />
         </>
       }>
+      <RecorderNotices />
       <View style={styles.viewer}>
         <PdfViewer
           ref={viewerRef}

@@ -88,6 +88,16 @@ describe('Tracks', () => {
     });
   });
 
+  it("offers to keep the newest take's track change first", async () => {
+    await renderTakeLog({
+      takes: [buildTake({tracks: buildTracks('Plant'), areTracksEdited: true})],
+    });
+    await pressButton('Project settings');
+    await pressButton(/^Tracks,/);
+    await pressButton('Keep tracks');
+    expect(screen.getByDisplayValue('Plant')).toBeOnTheScreen();
+  });
+
   it('alters no logged take', async () => {
     const {getTakes} = await openPage('Tracks');
     await fillField('Track 1 name', 'Plant');

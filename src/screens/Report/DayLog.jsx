@@ -99,7 +99,11 @@ export default function DayLog({day, frameRate, selectedTakeId, onOpenTake}) {
           }
           {...tableProps}
         />
-        <TakeLogButtons day={day} onTakeLogged={handleTakeLogged} />
+        <TakeLogButtons
+          day={day}
+          onTakeLogged={handleTakeLogged}
+          onOpenTake={onOpenTake}
+        />
       </View>
     </View>
   );

@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import EmptyState from '../../components/common/EmptyState';
 import DayFormSheet from '../../components/feature/days/DayFormSheet';
@@ -8,22 +9,34 @@ import useTakeSelection from '../../hooks/useTakeSelection';
 import {selectCurrentDay} from '../../stores/slices/days/selectors';
 import {selectActiveProject} from '../../stores/slices/projects/selectors';
 import DayLog from './DayLog';
+import styles from './Report.style';
 
 export default function ReportScreen() {
   const project = useSelector(selectActiveProject);
   const day = useSelector(selectCurrentDay);
-  const {selectedTake, isSceneFocused, openTake} = useTakeSelection(day?.id);
+  const {selectedTake, isSceneFocused, openTake, pinSelection} =
+    useTakeSelection(day?.id);
   const dayForm = useDisclosure();
+
+  // Returns false, so that the touched control still becomes the responder.
+  function handleEditorTouch() {
+    pinSelection();
+    return false;
+  }
 
   return (
     <TabScreen
       sidePanel={
         selectedTake && (
-          <TakeEditor
-            take={selectedTake}
-            isSceneFocused={isSceneFocused}
-            onOpenTake={openTake}
-          />
+          <View
+            onStartShouldSetResponderCapture={handleEditorTouch}
+            style={styles.editor}>
+            <TakeEditor
+              take={selectedTake}
+              isSceneFocused={isSceneFocused}
+              onOpenTake={openTake}
+            />
+          </View>
         )
       }>
       {day ? (

@@ -8,6 +8,7 @@ export default StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
+  editor: {flex: 1},
   tableAndButtons: {flex: 1, gap: spacing.md},
   sideBySide: {flexDirection: 'row'},
 });

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {buildDay, buildTake, buildTracks} from '../../../test/builders';
 import {
   advanceTime,
@@ -6,6 +6,11 @@ import {
   pressButton,
   pressControl,
 } from '../../../test/interactions';
+import {
+  buildEarlierTake,
+  connectBridge,
+  operateDevice,
+} from '../../../test/recorderScenario';
 import {getFieldValue, openTake, renderTakeLog} from '../../../test/takeLog';
 import * as takeDetailsModule from '../../components/feature/takes/TakeRow/TakeDetails';
 import {MAX_TAKES_PER_DAY} from '../../constants/limits';
@@ -235,6 +240,22 @@ describe('on a tablet', () => {
     await renderTakeLog({viewport: 'tablet', takes: buildTakes(2)});
     await pressButton(/^New take/);
     expect(getFieldValue('Take')).toBe('3');
+  });
+
+  it.each([
+    ['follows an automatic take while the editor is untouched', false, '2'],
+    ['stays on its take once the editor has been touched', true, '1'],
+  ])('%s', async (_title, isTouched, expected) => {
+    const app = await renderTakeLog({
+      viewport: 'tablet',
+      takes: [buildEarlierTake()],
+    });
+    await connectBridge(app);
+    if (isTouched) {
+      fireEvent(screen.getByText('Tracks'), 'startShouldSetResponderCapture');
+    }
+    await operateDevice(app.fakes.bridge.startRecording);
+    expect(getFieldValue('Take')).toBe(expected);
   });
 
   it("closes the previous day's take when the day changes", async () => {

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
 import Screen from '../../components/common/Screen';
+import RecorderNotices from '../../components/feature/recorder/RecorderNotices';
 import TakeEditor from '../../components/feature/takes/TakeEditor';
 import {selectTakeById} from '../../stores/slices/takes/selectors';
 
@@ -27,6 +28,7 @@ export default function TakeEditorScreen({navigation, route}) {
           onBack={navigation.goBack}
         />
       )}
+      <RecorderNotices />
     </Screen>
   );
 }

@@ -89,6 +89,12 @@ describe('timecode', () => {
     );
   });
 
+  it('warns of an end before the start', async () => {
+    await openEditor(2, {startTc: '10:05:00:00'});
+    await fillField('End TC', '10040000');
+    expect(screen.getByRole('alert')).toHaveTextContent(/before the start/);
+  });
+
   it('gives the length across midnight', async () => {
     await openEditor(2, {startTc: '23:59:00:00'});
     await fillField('End TC', '00004200');

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {
   buildCastMember,
   buildTake,
@@ -111,7 +111,8 @@ describe('cast sheet', () => {
     await openEditor({cast: [...extras, MARA]});
     await pressButton('Track 2 cast: nobody');
     await fillField('Search the cast', 'okaf');
-    expect(screen.getByRole('radio')).toHaveAccessibleName('Mara, Ines Okafor');
+    const sheet = within(screen.getByLabelText('Who is on track 2?'));
+    expect(sheet.getByRole('radio')).toHaveAccessibleName('Mara, Ines Okafor');
   });
 
   it('assigns a member who is added in the sheet', async () => {

@@ -12,6 +12,7 @@ import {addTrack} from '../../domain/tracks';
 import {selectActiveProject} from '../../stores/slices/projects/selectors';
 import {selectTrackTemplate} from '../../stores/slices/trackTemplates/selectors';
 import {editTrackTemplate} from '../../stores/slices/trackTemplates/thunks';
+import PendingChangePrompt from './PendingChangePrompt';
 
 export default function TrackTemplateScreen() {
   const dispatch = useDispatch();
@@ -62,17 +63,17 @@ export default function TrackTemplateScreen() {
           message="Add the tracks of your recorder, and every new take starts with them."
         />
       )}
-      <BottomActions>
-        <Button
-          label={
-            isFull ? `All ${MAX_TRACK_COUNT} tracks are in use` : 'Add track'
-          }
-          icon={isFull ? undefined : 'plus'}
-          variant="primary"
-          isDisabled={isFull}
-          onPress={appendTrack}
-        />
-      </BottomActions>
+      {!isFull && (
+        <BottomActions>
+          <Button
+            label="Add track"
+            icon="plus"
+            variant="primary"
+            onPress={appendTrack}
+          />
+        </BottomActions>
+      )}
+      <PendingChangePrompt projectId={projectId} />
     </StackScreen>
   );
 }

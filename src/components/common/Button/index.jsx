@@ -65,6 +65,7 @@ export default function Button({
             color={color}
             isCentered
             numberOfLines={1}
+            ellipsizeMode="head"
             style={styles.detail}>
             {detail}
           </Text>

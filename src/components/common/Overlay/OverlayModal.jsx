@@ -1,5 +1,11 @@
 import {useEffect, useRef, useState} from 'react';
-import {KeyboardAvoidingView, Modal, Platform, Pressable} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  View,
+} from 'react-native';
 import styles from './style';
 import {WindowFocusContext} from './WindowFocusContext';
 
@@ -55,11 +61,12 @@ export default function OverlayModal({
         // A flattened view would not receive onAccessibilityEscape.
         collapsable={false}
         onAccessibilityEscape={onClose}
-        style={[styles.content, isClosing && styles.closing]}>
+        style={styles.content}>
         <WindowFocusContext value={hasWindowFocus}>
           {children}
         </WindowFocusContext>
       </KeyboardAvoidingView>
+      {isClosing && <View style={styles.touchBlocker} />}
     </Modal>
   );
 }

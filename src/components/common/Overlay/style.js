@@ -5,5 +5,5 @@ export default StyleSheet.create({
   backdrop: {position: 'absolute', inset: 0, backgroundColor: colors.backdrop},
   content: {flex: 1, pointerEvents: 'box-none'},
   // A second tap during the closing animation must not repeat an action.
-  closing: {pointerEvents: 'none'},
+  touchBlocker: {position: 'absolute', inset: 0, pointerEvents: 'box-only'},
 });

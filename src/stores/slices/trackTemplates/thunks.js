@@ -15,20 +15,22 @@ export const copyTracksToTemplate =
     );
   };
 
-/** Applies the user's edit of the open project's template. */
-export const editTrackTemplate =
-  (projectId, tracks) => (dispatch, getState) => {
-    const state = getState();
-    const take = selectNewestTake(state, selectCurrentDay(state)?.id);
-    // This edit is newer than the take's, which must not replace it at the next take.
-    if (take?.areTracksEdited) {
-      dispatch(
-        updateTake({
-          dayId: take.dayId,
-          takeId: take.id,
-          changes: {areTracksEdited: false},
-        }),
-      );
-    }
-    dispatch(setTrackTemplate({projectId, tracks}));
-  };
+/** Limits the track change of the current day's newest take to that take. */
+export const dismissTrackChange = () => (dispatch, getState) => {
+  const take = selectNewestTake(getState(), selectCurrentDay(getState())?.id);
+  if (take?.areTracksEdited) {
+    dispatch(
+      updateTake({
+        dayId: take.dayId,
+        takeId: take.id,
+        changes: {areTracksEdited: false},
+      }),
+    );
+  }
+};
+
+/** Applies the user's edit of the template, which supersedes an earlier track change on a take. */
+export const editTrackTemplate = (projectId, tracks) => dispatch => {
+  dispatch(dismissTrackChange());
+  dispatch(setTrackTemplate({projectId, tracks}));
+};

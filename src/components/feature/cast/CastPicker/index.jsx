@@ -3,6 +3,7 @@ import {joinDetails} from '../../../../domain/formats';
 import {searchCast} from '../../../../domain/takeSearch';
 import useCast from '../../../../hooks/useCast';
 import useDisclosure from '../../../../hooks/useDisclosure';
+import useLayout from '../../../../hooks/useLayout';
 import Badge from '../../../common/Badge';
 import Button from '../../../common/Button';
 import Card from '../../../common/Card';
@@ -34,6 +35,7 @@ export default function CastPicker({
   onClose,
 }) {
   const {availableCast} = useCast(projectId);
+  const {isNarrow} = useLayout();
   const formSheet = useDisclosure();
   const [query, setQuery] = useState('');
   const matches = searchCast(availableCast, query);
@@ -59,7 +61,7 @@ export default function CastPicker({
             <Button label="Nobody" onPress={() => assignCastMember(null)} />
             <Button
               label="Add cast member"
-              icon="plus"
+              icon={isNarrow ? undefined : 'plus'}
               onPress={formSheet.open}
             />
           </Columns>

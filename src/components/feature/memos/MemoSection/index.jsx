@@ -6,7 +6,6 @@ import useMemoPlayer from '../../../../hooks/useMemoPlayer';
 import useMemoRecorder from '../../../../hooks/useMemoRecorder';
 import Banner from '../../../common/Banner';
 import Card from '../../../common/Card';
-import Text from '../../../common/Text';
 import MemoMenu from '../MemoMenu';
 import MemoRecorder from '../MemoRecorder';
 import MemoRow from '../MemoRow';
@@ -31,9 +30,6 @@ export default function MemoSection({take}) {
 
   return (
     <View style={styles.section}>
-      <Text role="heading" variant="bodyStrong">
-        Memos
-      </Text>
       {take.memos.length > 0 && (
         <Card>
           {take.memos.map((memo, index) => (

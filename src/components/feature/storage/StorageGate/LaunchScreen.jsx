@@ -44,7 +44,7 @@ export default function LaunchScreen() {
         {Boolean(details) && (
           <Text
             selectable
-            aria-live="polite"
+
             variant="caption"
             color="textSecondary"
             isCentered

@@ -15,6 +15,11 @@ const FLAGS = [
   {field: 'wild', label: 'Wild track'},
 ];
 
+const MAX_LARGE_TEXT_LENGTH = 5;
+
+const getVariant = text =>
+  text.length > MAX_LARGE_TEXT_LENGTH ? 'smallStrong' : 'figure';
+
 /** Scene, slate, take number and the three flags. */
 export default function LabelFields({
   take,
@@ -31,12 +36,14 @@ export default function LabelFields({
           autoFocus={isSceneFocused}
           onChangeText={scene => onSave({scene})}
           {...LABEL_INPUT_PROPS}
+          variant={getVariant(take.scene)}
         />
         <TextField
           label="Slate"
           value={take.slate}
           onChangeText={slate => onSave({slate})}
           {...LABEL_INPUT_PROPS}
+          variant={getVariant(take.slate)}
         />
         <ValidatedField
           label="Take"

@@ -1,5 +1,9 @@
 import {formatDuration} from '../../../../domain/formats';
-import {getDurationSeconds} from '../../../../domain/timecode';
+import {
+  getDurationSeconds,
+  isEndBeforeStart,
+} from '../../../../domain/timecode';
+import Banner from '../../../common/Banner';
 import Columns from '../../../common/Columns';
 import TextField from '../../../common/TextField';
 import TimecodeField from '../../../common/TimecodeField';
@@ -31,6 +35,9 @@ export default function RecordingFields({take, frameRate, onSave}) {
           onSave={endTc => onSave({endTc: endTc || null})}
         />
       </Columns>
+      {isEndBeforeStart(take, frameRate) && (
+        <Banner message="The end timecode is before the start. Check both." />
+      )}
       {take.startTc === '' && (
         <ManualClockOffer
           take={take}

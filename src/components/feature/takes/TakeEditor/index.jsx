@@ -10,6 +10,7 @@ import IconButton from '../../../common/IconButton';
 import ScrollContent from '../../../common/ScrollContent';
 import MemoSection from '../../memos/MemoSection';
 import LabelFields from './LabelFields';
+import NewerTakeBanner from './NewerTakeBanner';
 import NoteField from './NoteField';
 import RecordingFields from './RecordingFields';
 import styles from './style';
@@ -52,6 +53,11 @@ export default function TakeEditor({take, isSceneFocused, onOpenTake, onBack}) {
           onPress={deleteDialog.open}
         />
       </Header>
+      <NewerTakeBanner
+        key={take.id}
+        dayId={take.dayId}
+        onOpenTake={onOpenTake}
+      />
       <ScrollContent contentStyle={styles.content}>
         {/* The key resets the fields' drafts, but not the scroll offset, when the take changes. */}
         <Fragment key={take.id}>

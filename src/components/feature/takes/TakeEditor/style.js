@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../../../constants/theme';
 
 export default StyleSheet.create({
+  banner: {marginHorizontal: spacing.lg, marginBottom: spacing.sm},
   content: {gap: 10},
   flags: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   flag: {flexGrow: 1, minWidth: '30%', paddingHorizontal: spacing.xs},

@@ -8,13 +8,30 @@ import NextSceneSheet from '../NextSceneSheet';
 import TrackChangeSheet from '../TrackChangeSheet';
 import styles from './style';
 
-/** Next scene, Next slate and New take. */
-function TakeLogButtons({day, onTakeLogged}) {
+/** Next scene, Next slate and New take. A recording has its take already, so New take then opens it. */
+function TakeLogButtons({day, onTakeLogged, onOpenTake}) {
   const {isShort} = useLayout();
   const logging = useTakeLogging(day, onTakeLogged);
-  const {hasTakes, scenePrompt, trackPrompt} = logging;
-  const relabelDetail = logging.hasRollingTake ? 'for this take' : undefined;
+  const {hasTakes, rollingLabel, scenePrompt, trackPrompt} = logging;
+  const relabelDetail = rollingLabel ? 'for this take' : undefined;
   const secondaryStyle = isShort ? styles.columnButton : styles.secondaryButton;
+
+  function getPrimaryButtonProps() {
+    if (rollingLabel) {
+      return {
+        label: 'Open take',
+        detail: rollingLabel,
+        onPress: () => onOpenTake(logging.getRollingTake()),
+      };
+    }
+    return {
+      label: 'New take',
+      onPress: logging.logNextTake,
+      ...(hasTakes
+        ? {detail: formatTakeLabel(logging.nextLabel)}
+        : {icon: 'plus'}),
+    };
+  }
 
   return (
     <View style={isShort ? styles.column : styles.row}>
@@ -35,12 +52,9 @@ function TakeLogButtons({day, onTakeLogged}) {
         </>
       )}
       <Button
-        label="New take"
-        detail={hasTakes ? formatTakeLabel(logging.nextLabel) : undefined}
-        icon={hasTakes ? undefined : 'plus'}
         variant="primary"
         style={isShort ? styles.columnButton : styles.primaryButton}
-        onPress={logging.logNextTake}
+        {...getPrimaryButtonProps()}
       />
       {scenePrompt.subject && (
         <NextSceneSheet

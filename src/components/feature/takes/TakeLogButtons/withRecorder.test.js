@@ -80,15 +80,23 @@ describe('while recording', () => {
     expect(tab.getAddedTakes()).toMatchObject([{scene: '13', take: 1}]);
   });
 
-  it('New take prepares the take of the next recording', async () => {
-    await pressButton(/^New take/);
+  it('New take is not offered', () => {
+    expect(screen.queryByRole('button', {name: /^New take/})).toBeNull();
+  });
+
+  it('Open take opens the rolling take', async () => {
+    await pressButton('Open take, 12 / A / 2');
+
+    expect(screen.getByDisplayValue('NR12_T026.WAV')).toBeOnTheScreen();
+  });
+
+  it('the editor offers a take that the recorder logs while it is open', async () => {
+    await pressButton('Open take, 12 / A / 2');
     await tab.stopRecording();
     await tab.startRecording();
+    await pressButton('Open');
 
-    expect(tab.getAddedTakes()).toMatchObject([
-      {take: 2, fileName: 'NR12_T026.WAV'},
-      {take: 3, fileName: 'NR12_T027.WAV'},
-    ]);
+    expect(screen.getByDisplayValue('NR12_T027.WAV')).toBeOnTheScreen();
   });
 
   it('the recording bar has no Stop', () => {

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {NO_TIMECODE} from '../../../../domain/timecode';
 import {removeWavExtension} from '../../../../domain/wavFileName';
 import Badge from '../../../common/Badge';
 import Icon from '../../../common/Icon';
@@ -14,7 +15,7 @@ export default function TakeDetails({take, badges, isWide}) {
       color={take.startTc ? 'text' : 'textSecondary'}
       numberOfLines={1}
       style={isWide ? columns.timecode : styles.narrowTimecode}>
-      {take.startTc || '--:--:--:--'}
+      {take.startTc || NO_TIMECODE}
     </Text>
   );
   const fileName = (

@@ -2,7 +2,10 @@ import {memo} from 'react';
 import {Pressable, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {formatTakeLabel} from '../../../../domain/formats';
-import {hasInvalidTimecode} from '../../../../domain/timecode';
+import {
+  hasInvalidTimecode,
+  isEndBeforeStart,
+} from '../../../../domain/timecode';
 import {selectDayById} from '../../../../stores/slices/days/selectors';
 import {updateTake} from '../../../../stores/slices/takes';
 import Text from '../../../common/Text';
@@ -17,7 +20,8 @@ function listBadges({take, frameRate, isDuplicate, dayNumber}) {
   return [
     dayNumber !== undefined && {label: `Day ${dayNumber}`, tone: 'accent'},
     isDuplicate && {label: 'Duplicate', tone: 'error'},
-    hasInvalidTimecode(take, frameRate) && {label: 'Check TC', tone: 'error'},
+    (hasInvalidTimecode(take, frameRate) ||
+      isEndBeforeStart(take, frameRate)) && {label: 'Check TC', tone: 'error'},
     take.falseStart && {label: 'False start'},
     take.wild && {label: 'Wild', tone: 'info'},
   ].filter(Boolean);

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {formatCount} from '../../../../domain/formats';
+import useAnnouncement from '../../../../hooks/useAnnouncement';
 import useLayout from '../../../../hooks/useLayout';
 import Button from '../../../common/Button';
 import Chip from '../../../common/Chip';
@@ -20,6 +21,8 @@ export default function TakeSearchBar({
   onClose,
 }) {
   const {isShort} = useLayout();
+  const countLabel = formatCount(resultCount, 'take');
+  useAnnouncement(countLabel);
   return (
     <View style={[styles.bar, isShort && styles.singleLineBar]}>
       <View style={[styles.line, isShort && styles.fill]}>
@@ -45,9 +48,9 @@ export default function TakeSearchBar({
         <Text
           variant="caption"
           color="textSecondary"
-          aria-live="polite"
+
           style={styles.count}>
-          {formatCount(resultCount, 'take')}
+          {countLabel}
         </Text>
       </View>
     </View>

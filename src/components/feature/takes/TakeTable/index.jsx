@@ -63,7 +63,8 @@ export default function TakeTable({
     <View
       onLayout={event => setTableWidth(event.nativeEvent.layout.width)}
       style={styles.table}>
-      <TableHead isWide={isWide} />
+      {/* The key remounts it: Yoga keeps a mounted view's flex basis when its style changes. */}
+      <TableHead key={String(isWide)} isWide={isWide} />
       {takes.length === 0 ? (
         emptyState
       ) : (

@@ -1,10 +1,8 @@
 import {MAX_FONT_SCALE} from '../../../../constants/theme';
 import {getTimecodeAt} from '../../../../domain/runningTimecode';
+import {NO_TIMECODE} from '../../../../domain/timecode';
 import useClockValue from '../../../../hooks/useClockValue';
 import Text from '../../../common/Text';
-
-// En dashes, because the font joins two hyphens into a ligature.
-const NO_TIMECODE = '––:––:––:––';
 
 /**
  * Draws the timecode of `anchor`, or dashes when it is null. With `isRunning`
