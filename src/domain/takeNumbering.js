@@ -52,9 +52,24 @@ export function getNextLabel(takes, {scene, slate}) {
   return {scene, slate, take: Math.max(0, ...takeNumbers) + 1};
 }
 
+/** A wild track can have any scene and slate, such as WT, so the count continues from the take before it. */
+export function findLastSyncTake(takes) {
+  return takes.findLast(take => !take.wild) ?? takes.at(-1);
+}
+
+/** Returns the first scene after the newest take's that has no takes. */
+export function getNextUnusedScene(takes) {
+  const usedScenes = new Set(listScenes(takes));
+  let nextScene = getNextScene(findLastSyncTake(takes).scene);
+  while (usedScenes.has(nextScene)) {
+    nextScene = getNextScene(nextScene);
+  }
+  return nextScene;
+}
+
 /** Returns the first slate after the newest take's that has no takes, so that it starts at take 1. */
 export function getNextUnusedSlate(takes) {
-  const {scene, slate} = takes.at(-1);
+  const {scene, slate} = findLastSyncTake(takes);
   // Numeric slates count through the day; lettered slates count within a scene.
   const usedSlates = new Set(
     takes
@@ -74,7 +89,7 @@ export function getNextUnusedSlate(takes) {
 
 /** A numeric slate keeps counting. A lettered one restarts as the newest scene began: empty or at A. */
 export function getFirstSlateOfNextScene(takes) {
-  const {scene, slate} = takes.at(-1);
+  const {scene, slate} = findLastSyncTake(takes);
   if (isNumericSlate(slate)) {
     return getNextUnusedSlate(takes);
   }

@@ -6,6 +6,7 @@ import {
   getNextLabel,
   getNextScene,
   getNextSlate,
+  getNextUnusedScene,
   getNextUnusedSlate,
 } from './takeNumbering';
 
@@ -66,6 +67,10 @@ it.each([
   expect(getNextScene(scene)).toBe(expected);
 });
 
+it('getNextUnusedScene skips a scene that the day already has', () => {
+  expect(getNextUnusedScene(buildTakes('13/A/1', '12/A/1'))).toBe('14');
+});
+
 describe('getNextLabel', () => {
   it('continues the count of an earlier slate', () => {
     expect(
@@ -101,6 +106,15 @@ describe('getNextUnusedSlate', () => {
     expect(getNextUnusedSlate(buildTakes('12/A/1', '12/B/1', '12/A/2'))).toBe(
       'C',
     );
+  });
+
+  it('ignores the slate of a wild track', () => {
+    expect(
+      getNextUnusedSlate([
+        ...buildTakes('12/149/1'),
+        buildTake({slate: 'WT', wild: true}),
+      ]),
+    ).toBe('150');
   });
 
   it('reuses a letter of another scene', () => {

@@ -1,3 +1,4 @@
+const SHORT_TERM_PATTERN = /^\w\w?$/;
 const ASCII_PATTERN = /^[\s -~]*$/;
 
 /** Lower case without accents, so that `ines` finds `Inés`. */
@@ -27,7 +28,7 @@ function getSearchText(take) {
       .map(track => (track.armed ? track.name : ''))
       .join(' ');
     searchText = normalizeSearchText(
-      `${scene}${slate} ${scene}/${slate}/${take.take} ${fileName} ${note} ${trackNames}`,
+      ` ${scene}${slate} ${slate} ${scene}/${slate}/${take.take} ${fileName} ${note} ${trackNames}`,
     );
     searchTextCache.set(take, searchText);
   }
@@ -36,10 +37,12 @@ function getSearchText(take) {
 
 function createTermMatcher(term, cast) {
   const castMemberIds = new Set(searchCast(cast, term).map(({id}) => id));
+  // Scene 12 must not match every file of roll NR12, so a short term has to start a word.
+  const searchedText = SHORT_TERM_PATTERN.test(term) ? ` ${term}` : term;
   const hasCastMember = track =>
     track.armed && castMemberIds.has(track.castMemberId);
   return take =>
-    getSearchText(take).includes(term) ||
+    getSearchText(take).includes(searchedText) ||
     (castMemberIds.size > 0 && take.tracks.some(hasCastMember));
 }
 

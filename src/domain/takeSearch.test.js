@@ -39,3 +39,8 @@ it.each(['isCircledOnly', 'isWildOnly'])('filters by %s', filter => {
     TARGET,
   ]);
 });
+
+it('does not match a short scene inside a file name', () => {
+  const takes = [buildTake({scene: '9', fileName: 'NR12_T001'})];
+  expect(createTakeSearch([], {query: '12'})(takes)).toEqual([]);
+});

@@ -1,13 +1,13 @@
 import {useDispatch, useSelector, useStore} from 'react-redux';
 import {MAX_TAKES_PER_DAY} from '../constants/limits';
 import {formatNumber, formatTakeLabel} from '../domain/formats';
-import {getNextUnusedSlate} from '../domain/takeNumbering';
+import {findLastSyncTake, getNextUnusedSlate} from '../domain/takeNumbering';
 import {selectProjectById} from '../stores/slices/projects/selectors';
 import {selectRollingTake} from '../stores/slices/recorder/selectors';
 import {updateTake} from '../stores/slices/takes';
 import {
   selectDaySummary,
-  selectNewestTake,
+  selectPrecedingTake,
   selectTakesByDayId,
 } from '../stores/slices/takes/selectors';
 import {logTake, relabelTake} from '../stores/slices/takes/thunks';
@@ -84,7 +84,7 @@ export default function useTakeLogging(day, onTakeLogged) {
   function submitRequest(request, {isTrackChangeDecided = false} = {}) {
     const state = store.getState();
     const rollingTake = request.rollingTake ?? selectRollingTake(state, dayId);
-    const newestTake = selectNewestTake(state, dayId);
+    const precedingTake = selectPrecedingTake(state, dayId);
 
     if (rollingTake && request.setup) {
       relabelRollingTake(rollingTake, request.setup);
@@ -93,9 +93,9 @@ export default function useTakeLogging(day, onTakeLogged) {
       onTakeLogged(rollingTake);
     } else if (
       !isTrackChangeDecided &&
-      selectHasPendingTrackChange(state, projectId, newestTake)
+      selectHasPendingTrackChange(state, projectId, precedingTake)
     ) {
-      trackPrompt.openWith({request, editedTake: newestTake});
+      trackPrompt.openWith({request, editedTake: precedingTake});
     } else {
       addTake(request);
     }
@@ -104,7 +104,10 @@ export default function useTakeLogging(day, onTakeLogged) {
   function logNextSlate() {
     const request = createRequest();
     const {takes} = request;
-    const setup = {scene: takes.at(-1).scene, slate: getNextUnusedSlate(takes)};
+    const setup = {
+      scene: findLastSyncTake(takes).scene,
+      slate: getNextUnusedSlate(takes),
+    };
     submitRequest({...request, setup});
   }
 

@@ -9,6 +9,7 @@ import useTakeSelection from '../../hooks/useTakeSelection';
 import {selectCurrentDay} from '../../stores/slices/days/selectors';
 import {selectActiveProject} from '../../stores/slices/projects/selectors';
 import DayLog from './DayLog';
+import PastDayBanner from './PastDayBanner';
 import styles from './Report.style';
 
 export default function ReportScreen() {
@@ -39,6 +40,7 @@ export default function ReportScreen() {
           </View>
         )
       }>
+      {day && <PastDayBanner day={day} onAddDay={dayForm.open} />}
       {day ? (
         <DayLog
           key={day.id}

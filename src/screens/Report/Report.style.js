@@ -8,6 +8,7 @@ export default StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
+  banner: {marginHorizontal: spacing.lg, marginBottom: spacing.sm},
   editor: {flex: 1},
   tableAndButtons: {flex: 1, gap: spacing.md},
   sideBySide: {flexDirection: 'row'},

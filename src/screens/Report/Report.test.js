@@ -5,6 +5,7 @@ import {
   fillField,
   pressButton,
   pressControl,
+  setAppState,
 } from '../../../test/interactions';
 import {
   buildEarlierTake,
@@ -152,6 +153,39 @@ it('applies a template edit made after Use for next takes without asking', async
   await pressButton('Back');
   await pressButton(/^New take/);
   expect(getTakes()[1].tracks[1].name).toBe('Plant');
+});
+
+it("asks about a track change on the previous day's last take", async () => {
+  await renderTakeLog({
+    days: [
+      buildDay({id: 'earlier-day', isCurrent: false}),
+      buildDay({dayNumber: 2}),
+    ],
+    takes: [
+      buildTake({
+        dayId: 'earlier-day',
+        tracks: buildTracks('Plant'),
+        areTracksEdited: true,
+      }),
+    ],
+  });
+  await pressButton('New take');
+  expect(screen.getByText('Keep these tracks?')).toBeOnTheScreen();
+});
+
+describe('Add today', () => {
+  it("is not offered on the day's own date", async () => {
+    await renderTakeLog({});
+    expect(screen.queryByText('Add today')).toBeNull();
+  });
+
+  it('is offered on return to the app the next afternoon', async () => {
+    await renderTakeLog({});
+    await setAppState('background');
+    jest.setSystemTime(new Date(2027, 0, 10, 14));
+    await setAppState('active');
+    expect(screen.getByText('Add today')).toBeOnTheScreen();
+  });
 });
 
 describe('rows', () => {

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useDispatch, useStore} from 'react-redux';
 import TrackChangeSheet from '../../components/feature/takes/TrackChangeSheet';
 import {selectCurrentDay} from '../../stores/slices/days/selectors';
-import {selectNewestTake} from '../../stores/slices/takes/selectors';
+import {selectPrecedingTake} from '../../stores/slices/takes/selectors';
 import {selectHasPendingTrackChange} from '../../stores/slices/trackTemplates/selectors';
 import {
   copyTracksToTemplate,
@@ -14,7 +14,10 @@ export default function PendingChangePrompt({projectId}) {
   const store = useStore();
   const dispatch = useDispatch();
   const [take] = useState(() =>
-    selectNewestTake(store.getState(), selectCurrentDay(store.getState())?.id),
+    selectPrecedingTake(
+      store.getState(),
+      selectCurrentDay(store.getState())?.id,
+    ),
   );
   const [isVisible, setIsVisible] = useState(() =>
     selectHasPendingTrackChange(store.getState(), projectId, take),

@@ -8,7 +8,7 @@ import {selectProjectById} from '../projects/selectors';
 import {updateSettings} from '../settings';
 import {selectSettings} from '../settings/selectors';
 import {updateTake} from '../takes';
-import {selectNewestTake} from '../takes/selectors';
+import {selectPrecedingTake} from '../takes/selectors';
 import {logTake} from '../takes/thunks';
 import {
   selectHasPendingTrackChange,
@@ -42,7 +42,7 @@ const selectFrameRateOfDay = (state, dayId) =>
 const addRecordedTake =
   ({id: dayId, projectId}, recording) =>
   (dispatch, getState) => {
-    const previousTake = selectNewestTake(getState(), dayId);
+    const previousTake = selectPrecedingTake(getState(), dayId);
     if (selectHasPendingTrackChange(getState(), projectId, previousTake)) {
       dispatch(copyTracksToTemplate(projectId, previousTake.tracks));
     }

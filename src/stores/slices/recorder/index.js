@@ -1,5 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {INITIAL_STATUS} from '../../../services/recorderLink';
+import {removeDay} from '../../actions';
 import {setCurrentDay} from '../days';
 
 /** What automatic logging tells the user. Each comment lists the notice's other fields. */
@@ -59,6 +60,13 @@ const recorderSlice = createSlice({
     },
   },
   extraReducers: builder => {
+    builder.addCase(removeDay, (state, {payload: {dayId}}) => {
+      for (const {kind, day} of Object.values(state.notices)) {
+        if (day?.id === dayId) {
+          delete state.notices[kind];
+        }
+      }
+    });
     builder.addCase(setCurrentDay, (state, {payload: {dayId}}) => {
       if (state.notices[NOTICE.loggedOnDay]?.day.id === dayId) {
         delete state.notices[NOTICE.loggedOnDay];

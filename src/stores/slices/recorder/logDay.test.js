@@ -4,6 +4,7 @@ import {
   openConnectedStore,
 } from '../../../../test/recorderScenario';
 import {MAX_TAKES_PER_DAY} from '../../../constants/limits';
+import {removeDay} from '../../actions';
 import {selectCurrentDay} from '../days/selectors';
 import {updateSettings} from '../settings';
 
@@ -88,4 +89,13 @@ it('reports a recording that a full day cannot hold', async () => {
   const {getNotice} = await startRecording({takes});
 
   expect(getNotice()).toEqual({kind: 'dayFull'});
+});
+
+it('removes the notice of a deleted day', async () => {
+  const {bridge, store, getNotice} = await openConnectedStore({days: []});
+  bridge.startRecording();
+  const {id: dayId, projectId} = getNotice().day;
+  store.dispatch(removeDay({projectId, dayId}));
+
+  expect(getNotice()).toBeUndefined();
 });

@@ -5,7 +5,7 @@ import {
 } from '../../../domain/takeNumbering';
 import {hasInvalidTimecode} from '../../../domain/timecode';
 import {EMPTY_LIST} from '../../emptyList';
-import {selectDaysByProjectId} from '../days/selectors';
+import {selectDayById, selectDaysByProjectId} from '../days/selectors';
 import {selectTrackTemplate} from '../trackTemplates/selectors';
 
 export const selectTakesByDayId = (state, dayId) =>
@@ -16,6 +16,18 @@ export const selectTakeById = (state, dayId, takeId) =>
 
 export const selectNewestTake = (state, dayId) =>
   selectTakesByDayId(state, dayId).at(-1);
+
+/** The take that a new take of the day would follow. For an empty day, it is an earlier day's last. */
+export function selectPrecedingTake(state, dayId) {
+  const day = selectDayById(state, dayId);
+  const lastUsedDay = selectDaysByProjectId(state, day?.projectId).findLast(
+    ({id, dayNumber}) =>
+      dayNumber <= day.dayNumber && selectNewestTake(state, id),
+  );
+  return (
+    selectNewestTake(state, dayId) ?? selectNewestTake(state, lastUsedDay?.id)
+  );
+}
 
 const SUMMARY_FIELDS = ['id', 'scene', 'slate', 'take', 'circled'];
 

@@ -1,6 +1,6 @@
 import {selectCurrentDay} from '../days/selectors';
 import {updateTake} from '../takes';
-import {selectNewestTake} from '../takes/selectors';
+import {selectPrecedingTake} from '../takes/selectors';
 import {selectTemplateCandidate} from './selectors';
 import {setTrackTemplate} from '.';
 
@@ -15,9 +15,12 @@ export const copyTracksToTemplate =
     );
   };
 
-/** Limits the track change of the current day's newest take to that take. */
+/** Limits the track change of the newest take to that take. */
 export const dismissTrackChange = () => (dispatch, getState) => {
-  const take = selectNewestTake(getState(), selectCurrentDay(getState())?.id);
+  const take = selectPrecedingTake(
+    getState(),
+    selectCurrentDay(getState())?.id,
+  );
   if (take?.areTracksEdited) {
     dispatch(
       updateTake({

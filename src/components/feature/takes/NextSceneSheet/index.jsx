@@ -3,7 +3,7 @@ import {formatTakeLabel} from '../../../../domain/formats';
 import {
   getFirstSlateOfNextScene,
   getNextLabel,
-  getNextScene,
+  getNextUnusedScene,
   listScenes,
 } from '../../../../domain/takeNumbering';
 import ChipGroup from '../../../common/ChipGroup';
@@ -65,7 +65,7 @@ export default function NextSceneSheet({
       title="Next scene"
       submitLabel="Start scene"
       defaultValues={{
-        scene: getNextScene(takes.at(-1).scene),
+        scene: getNextUnusedScene(takes),
         slate: getFirstSlateOfNextScene(takes),
       }}
       onSubmit={({scene, slate}) =>

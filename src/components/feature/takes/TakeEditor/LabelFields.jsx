@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {View} from 'react-native';
 import {formatTakeLabel} from '../../../../domain/formats';
 import {getTakeNumberError} from '../../../../domain/validation';
@@ -27,6 +28,7 @@ export default function LabelFields({
   isSceneFocused,
   onSave,
 }) {
+  const slateRef = useRef(null);
   return (
     <>
       <Columns>
@@ -34,11 +36,15 @@ export default function LabelFields({
           label="Scene"
           value={take.scene}
           autoFocus={isSceneFocused}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => slateRef.current.focus()}
           onChangeText={scene => onSave({scene})}
           {...LABEL_INPUT_PROPS}
           variant={getVariant(take.scene)}
         />
         <TextField
+          ref={slateRef}
           label="Slate"
           value={take.slate}
           onChangeText={slate => onSave({slate})}
