@@ -1,9 +1,10 @@
 import {useCallback} from 'react';
-import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector, useStore} from 'react-redux';
 import {formatTakeLabel} from '../domain/formats';
 import {removeTake, restoreTake} from '../stores/slices/takes';
 import {
   selectDaySummary,
+  selectTakeById,
   selectTakesByDayId,
 } from '../stores/slices/takes/selectors';
 import {editTake} from '../stores/slices/takes/thunks';
@@ -24,6 +25,7 @@ function selectTakeContext(state, take) {
 
 export default function useTakeEditor(take) {
   const {dayId, id: takeId} = take;
+  const store = useStore();
   const dispatch = useDispatch();
   const dispatchWithUndo = useUndo();
   const {index, ...context} = useSelector(
@@ -39,7 +41,11 @@ export default function useTakeEditor(take) {
   function deleteTake() {
     dispatchWithUndo({
       action: removeTake({dayId, takeId}),
-      undoAction: restoreTake({dayId, take, index}),
+      undoAction: restoreTake({
+        dayId,
+        take: selectTakeById(store.getState(), dayId, takeId),
+        index,
+      }),
       message: `Take ${formatTakeLabel(take)} deleted`,
       filePaths: take.memos.map(memo => memo.filePath),
     });

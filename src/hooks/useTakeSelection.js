@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {useSelector, useStore} from 'react-redux';
+import {shallowEqual, useSelector, useStore} from 'react-redux';
 import ROUTES from '../navigator/config/routeNames';
 import {
+  omitNote,
   selectNewestTake,
   selectTakeById,
 } from '../stores/slices/takes/selectors';
@@ -23,11 +24,15 @@ export default function useTakeSelection(dayId) {
   const {isSplitView} = useLayout();
   const [selection, setSelection] = useState(NEWEST_TAKE);
   const [previousDayId, setPreviousDayId] = useState(dayId);
-  const selectedTake = useSelector(state =>
-    isSplitView
-      ? (selectTakeById(state, selection.dayId, selection.takeId) ??
-        selectNewestTake(state, dayId))
-      : undefined,
+  const selectedTake = useSelector(
+    state =>
+      isSplitView
+        ? omitNote(
+            selectTakeById(state, selection.dayId, selection.takeId) ??
+              selectNewestTake(state, dayId),
+          )
+        : undefined,
+    shallowEqual,
   );
 
   if (dayId !== previousDayId) {

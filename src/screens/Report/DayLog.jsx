@@ -16,11 +16,17 @@ import {
 } from '../../stores/slices/takes/selectors';
 import styles from './Report.style';
 
+// The only subscriber to the day's takes, so that a keystroke renders nothing else here.
+function DayTable({dayId, ...tableProps}) {
+  const takes = useSelector(state => selectTakesByDayId(state, dayId));
+  return <TakeTable takes={takes} followsNewest {...tableProps} />;
+}
+
 /** The current day's table, with its summary or search bar and the logging buttons. */
 export default function DayLog({day, frameRate, selectedTakeId, onOpenTake}) {
   const navigation = useNavigation();
   const {isShort, isSplitView} = useLayout();
-  const takes = useSelector(state => selectTakesByDayId(state, day.id));
+
   const {takeCount, circledCount, duplicateTakeIds} = useSelector(state =>
     selectDaySummary(state, day.id),
   );
@@ -79,9 +85,8 @@ export default function DayLog({day, frameRate, selectedTakeId, onOpenTake}) {
         onOpenImport={openImport}
       />
       <View style={[styles.tableAndButtons, isShort && styles.sideBySide]}>
-        <TakeTable
-          takes={takes}
-          followsNewest
+        <DayTable
+          dayId={day.id}
           emptyState={
             <EmptyState
               icon="clipboard-text-outline"

@@ -1,13 +1,16 @@
 import {useEffect} from 'react';
-import {useSelector} from 'react-redux';
+import {shallowEqual, useSelector} from 'react-redux';
 import Screen from '../../components/common/Screen';
 import RecorderNotices from '../../components/feature/recorder/RecorderNotices';
 import TakeEditor from '../../components/feature/takes/TakeEditor';
-import {selectTakeById} from '../../stores/slices/takes/selectors';
+import {omitNote, selectTakeById} from '../../stores/slices/takes/selectors';
 
 export default function TakeEditorScreen({navigation, route}) {
   const {dayId, takeId, isSceneFocused} = route.params;
-  const take = useSelector(state => selectTakeById(state, dayId, takeId));
+  const take = useSelector(
+    state => omitNote(selectTakeById(state, dayId, takeId)),
+    shallowEqual,
+  );
   const isDeleted = !take;
 
   useEffect(() => {

@@ -14,6 +14,18 @@ export const selectTakesByDayId = (state, dayId) =>
 export const selectTakeById = (state, dayId, takeId) =>
   selectTakesByDayId(state, dayId).findLast(take => take.id === takeId);
 
+/**
+ * Select the editor's take through this, with `shallowEqual`. A keystroke in the
+ * note then renders only the note's field, which selects the note itself.
+ */
+export function omitNote(take) {
+  if (!take) {
+    return undefined;
+  }
+  const {note, updatedAt, ...otherFields} = take;
+  return otherFields;
+}
+
 export const selectNewestTake = (state, dayId) =>
   selectTakesByDayId(state, dayId).at(-1);
 

@@ -2,11 +2,15 @@ import {useSelector} from 'react-redux';
 import {MAX_NOTE_LENGTH} from '../../../../constants/limits';
 import useNoteInput from '../../../../hooks/useNoteInput';
 import {selectAbbreviations} from '../../../../stores/slices/abbreviations/selectors';
+import {selectTakeById} from '../../../../stores/slices/takes/selectors';
 import SuggestionBar from '../../../common/SuggestionBar';
 import TextField from '../../../common/TextField';
 import styles from './style';
 
-export default function NoteField({projectId, note, onSave}) {
+export default function NoteField({projectId, take, onSave}) {
+  const note = useSelector(
+    state => selectTakeById(state, take.dayId, take.id)?.note,
+  );
   const abbreviations = useSelector(state =>
     selectAbbreviations(state, projectId),
   );

@@ -22,7 +22,7 @@ function describeDeletion({memos}) {
     : 'Its note and its tracks go with it.';
 }
 
-/** The editor of one take: a screen on a phone, and the side panel in split view. */
+/** The editor of one take: a screen on a phone, and the side panel in split view. `take` comes from `omitNote`. */
 export default function TakeEditor({take, isSceneFocused, onOpenTake, onBack}) {
   const project = useSelector(selectActiveProject);
   const {previousTake, nextTake, isDuplicate, saveChanges, deleteTake} =
@@ -69,7 +69,7 @@ export default function TakeEditor({take, isSceneFocused, onOpenTake, onBack}) {
           />
           <NoteField
             projectId={project.id}
-            note={take.note}
+            take={take}
             onSave={note => saveChanges({note})}
           />
           <TakeTracks
