@@ -16,11 +16,11 @@ const removeWhitespace = text => text.replace(/\s/g, '');
 
 /** Numbered words, so that a lost or repeated line changes the text. */
 function createLongNote(takeIndex) {
-  const words = Array.from(
+  const numberedWords = Array.from(
     {length: 300},
     (_, index) => `hum${takeIndex}x${index}`,
   );
-  return words.join(' ').slice(0, 2000);
+  return numberedWords.join(' ').slice(0, 2000);
 }
 
 const SHOOTS = {

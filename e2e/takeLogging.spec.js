@@ -3,6 +3,7 @@ import {
   buildCastMember,
   buildState,
   buildTake,
+  buildTakes,
   buildTracks,
 } from '../test/builders';
 import {VIEWPORTS} from '../test/viewports';
@@ -12,10 +13,7 @@ const getRow = (app, label) =>
   app.getControl('button', new RegExp(`^Take ${label}(,|$)`));
 
 function openDay(app, takeCount) {
-  const takes = Array.from({length: takeCount}, (_, index) =>
-    buildTake({take: index + 1}),
-  );
-  return app.openApp({state: buildState({takes})});
+  return app.openApp({state: buildState({takes: buildTakes(takeCount)})});
 }
 
 async function logTakes(app, takeCount) {

@@ -114,3 +114,10 @@ export function buildState({
     },
   };
 }
+
+/** Takes 1 to `takeCount` of one slate. */
+export function buildTakes(takeCount) {
+  return Array.from({length: takeCount}, (_, index) =>
+    buildTake({take: index + 1}),
+  );
+}

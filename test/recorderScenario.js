@@ -65,3 +65,8 @@ export async function openConnectedStore({now, ...records} = {}) {
   await connectBridge(environment);
   return scenario;
 }
+
+export function recordTake(bridge) {
+  bridge.startRecording();
+  bridge.stopTransport();
+}

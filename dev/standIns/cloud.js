@@ -21,7 +21,7 @@ export function createPreviewCloudServices({faults, fileSystem}) {
     },
   );
 
-  async function adapter(config) {
+  async function sendWithFaults(config) {
     if (!netInfo.isConnected) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
@@ -38,5 +38,5 @@ export function createPreviewCloudServices({faults, fileSystem}) {
     return sendRequest(config);
   }
 
-  return createCloudServices({adapter, fileSystem, netInfo});
+  return createCloudServices({adapter: sendWithFaults, fileSystem, netInfo});
 }

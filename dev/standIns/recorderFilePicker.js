@@ -14,14 +14,14 @@ export function createPreviewRecorderFilePicker({
   });
 
   // A native read always returns to the event loop, which lets progress render.
-  async function read(...args) {
+  async function readWithDelay(...args) {
     await new Promise(resolve => setTimeout(resolve, readDelayMs));
     return fileSystem.read(...args);
   }
 
   return createRecorderFilePicker({
     library: pickerLibrary,
-    fileSystem: {...fileSystem, read},
+    fileSystem: {...fileSystem, read: readWithDelay},
     sliceFile: createFakeSliceFile(fileSystem),
   });
 }

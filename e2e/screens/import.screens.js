@@ -1,8 +1,11 @@
 import {subDays} from 'date-fns/subDays';
-import {buildSampleState} from '../../dev/seeds/sampleProduction';
+import {
+  buildSampleState,
+  SAMPLE_PROJECT_ID,
+} from '../../dev/seeds/sampleProduction';
 import {toCalendarDate} from '../../src/domain/calendarDate';
 import {getDurationSeconds} from '../../src/domain/timecode';
-import {buildState, PROJECT_ID} from '../../test/builders';
+import {buildState} from '../../test/builders';
 import {buildRecorderWav, buildTextFile} from '../../test/wavFiles';
 import {pickRecorderFiles} from '../support/recorderImport';
 import {expect, test} from '../support/test';
@@ -52,7 +55,7 @@ const YESTERDAY_FILES = [1, 2].map(take =>
 /** The sample production with two untimed takes, and a card with each kind of file. */
 function buildScenario() {
   const state = buildSampleState();
-  const takes = state.takes[`${PROJECT_ID}-day-12`].slice(-5);
+  const takes = state.takes[`${SAMPLE_PROJECT_ID}-day-12`].slice(-5);
   const tracks = {...TRACKS, 3: 'Mara'};
   const files = [
     buildWavOfTake(takes[0]),

@@ -4,7 +4,7 @@ import {sumValues} from './widths';
 
 const HEIGHTS = {firstPageHeight: 60, pageHeight: 100};
 
-const paginate = lineCounts =>
+const paginateLineCounts = lineCounts =>
   paginateBlocks(
     lineCounts.map((lineCount, id) => ({
       id,
@@ -17,7 +17,7 @@ const paginate = lineCounts =>
 
 /** Describes each page as `id:start-end` fragments. */
 const describePages = lineCounts =>
-  paginate(lineCounts).map(page =>
+  paginateLineCounts(lineCounts).map(page =>
     page.map(({block, range}) => `${block.id}:${range.start}-${range.end}`),
   );
 
@@ -51,7 +51,7 @@ describe('paginateBlocks', () => {
     fc.assert(
       fc.property(lineCountsArbitrary, lineCounts => {
         const actualCounts = lineCounts.map(() => 0);
-        for (const fragment of paginate(lineCounts).flat()) {
+        for (const fragment of paginateLineCounts(lineCounts).flat()) {
           actualCounts[fragment.block.id] += countLines(fragment);
         }
         expect(actualCounts).toEqual(lineCounts);
@@ -62,7 +62,7 @@ describe('paginateBlocks', () => {
   it('fills no page beyond its height', () => {
     fc.assert(
       fc.property(lineCountsArbitrary, lineCounts => {
-        paginate(lineCounts).forEach((page, index) => {
+        paginateLineCounts(lineCounts).forEach((page, index) => {
           const height = sumValues(
             page.map(fragment => countLines(fragment) * 10 + 5),
           );

@@ -109,11 +109,11 @@ describe('launch', () => {
   });
 
   it('explains a failed migration', async () => {
-    const migrate = () => {
+    const failMigration = () => {
       throw new TypeError('take.tracks is not iterable');
     };
     const replacedProperty = jest.replaceProperty(migrations, 'MIGRATIONS', [
-      migrate,
+      failMigration,
     ]);
 
     await startApp();
