@@ -12,17 +12,19 @@ export const INDEX_KEY = 'index';
 const MAX_KEYS_PER_CALL = 500;
 
 /** The version prefix lets a migration write its rows beside the previous ones. */
+export const getKeyPrefix = version => `v${version}/`;
+
 export function createRowKeys(version) {
-  const prefix = `v${version}`;
+  const prefix = getKeyPrefix(version);
   return {
-    settings: `${prefix}/settings`,
-    project: projectId => `${prefix}/project/${projectId}`,
-    cast: projectId => `${prefix}/cast/${projectId}`,
-    abbreviations: projectId => `${prefix}/abbreviations/${projectId}`,
-    document: documentId => `${prefix}/document/${documentId}`,
-    day: dayId => `${prefix}/day/${dayId}`,
-    report: dayId => `${prefix}/report/${dayId}`,
-    take: (dayId, takeId) => `${prefix}/take/${dayId}/${takeId}`,
+    settings: `${prefix}settings`,
+    project: projectId => `${prefix}project/${projectId}`,
+    cast: projectId => `${prefix}cast/${projectId}`,
+    abbreviations: projectId => `${prefix}abbreviations/${projectId}`,
+    document: documentId => `${prefix}document/${documentId}`,
+    day: dayId => `${prefix}day/${dayId}`,
+    report: dayId => `${prefix}report/${dayId}`,
+    take: (dayId, takeId) => `${prefix}take/${dayId}/${takeId}`,
   };
 }
 

@@ -80,7 +80,7 @@ export async function loadState({keyValueStorage, secureStorage}) {
     };
   }
 
-  const stored = await readStoredData(keyValueStorage);
+  const stored = await readStoredData(keyValueStorage, keys);
   const state = migrateState(stored.state, stored.version);
   return {
     state: {

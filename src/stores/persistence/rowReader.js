@@ -3,6 +3,7 @@ import {
   createEmptyState,
   createRowKeys,
   FORMAT_VERSION,
+  getKeyPrefix,
   INDEX_KEY,
   splitIntoBatches,
 } from './format';
@@ -35,35 +36,39 @@ function assertValidRow(key, row, isValid) {
   }
 }
 
-function createReader(keyValueStorage) {
+/** Resolves a Map from each of `keys` to its parsed row. */
+async function readRows(keyValueStorage, keys) {
+  const rowsByKey = new Map();
+  for (const batch of splitIntoBatches(keys)) {
+    const jsonByKey = await keyValueStorage.getMany(batch);
+    batch.forEach(key => rowsByKey.set(key, parseRow(jsonByKey[key])));
+  }
+  return rowsByKey;
+}
+
+/** `foundKeys` collects the keys of the requested rows that exist. A missing row is null. */
+function createRowLookup(rowsByKey) {
   const foundKeys = [];
 
-  async function readRows(keys) {
-    const rows = [];
-    for (const batch of splitIntoBatches(keys)) {
-      const jsonByKey = await keyValueStorage.getMany(batch);
-      for (const key of batch) {
-        const json = jsonByKey[key] ?? null;
-        rows.push(parseRow(json));
-        if (json !== null) {
-          foundKeys.push(key);
-        }
-      }
+  function getRow(key) {
+    if (!rowsByKey.has(key)) {
+      return null;
     }
-    return rows;
+    foundKeys.push(key);
+    return rowsByKey.get(key);
   }
 
-  async function readValidRows(keys, isValid) {
-    const rows = await readRows(keys);
+  function getValidRows(keys, isValid) {
+    const rows = keys.map(getRow);
     rows.forEach((row, index) => assertValidRow(keys[index], row, isValid));
     return rows;
   }
 
-  return {foundKeys, readRows, readValidRows};
+  return {foundKeys, getRow, getValidRows};
 }
 
-async function readIndex(reader) {
-  const [index] = await reader.readRows([INDEX_KEY]);
+async function readIndex(keyValueStorage) {
+  const index = (await readRows(keyValueStorage, [INDEX_KEY])).get(INDEX_KEY);
   // A newer index can have any other fields, so its version is checked first.
   if (index?.version > FORMAT_VERSION) {
     throw new LoadError(
@@ -75,19 +80,13 @@ async function readIndex(reader) {
   return index;
 }
 
-async function readTakes(reader, rowKeys, dayRows) {
-  const rows = await reader.readRows(
-    dayRows.flatMap(({day, takeIds}) =>
-      takeIds.map(takeId => rowKeys.take(day.id, takeId)),
-    ),
-  );
+function buildTakes(lookup, rowKeys, dayRows) {
   const takes = {};
   const damagedTakes = [];
-  let rowIndex = 0;
   for (const {day, takeIds} of dayRows) {
     const dayTakes = [];
     takeIds.forEach((takeId, index) => {
-      const row = rows[rowIndex++];
+      const row = lookup.getRow(rowKeys.take(day.id, takeId));
       if (isTakeRow(row, day.id, takeId)) {
         dayTakes.push(row);
       } else {
@@ -100,31 +99,28 @@ async function readTakes(reader, rowKeys, dayRows) {
   return {takes, damagedTakes};
 }
 
-async function readSlices(reader, {version, projectIds}) {
+function buildSlices(lookup, {version, projectIds}) {
   const rowKeys = createRowKeys(version);
-  const {readValidRows} = reader;
+  const {getValidRows} = lookup;
 
-  const [settings] = await readValidRows([rowKeys.settings], isSettingsRow);
-  const projectRows = await readValidRows(
+  const [settings] = getValidRows([rowKeys.settings], isSettingsRow);
+  const projectRows = getValidRows(
     projectIds.map(rowKeys.project),
     isProjectRow,
   );
-  const castRows = await readValidRows(
-    projectIds.map(rowKeys.cast),
-    isRecordList,
-  );
-  const abbreviationRows = await readValidRows(
+  const castRows = getValidRows(projectIds.map(rowKeys.cast), isRecordList);
+  const abbreviationRows = getValidRows(
     projectIds.map(rowKeys.abbreviations),
     isRecordList,
   );
-  const documents = await readValidRows(
+  const documents = getValidRows(
     projectRows.flatMap(row => row.documentIds).map(rowKeys.document),
     isRecord,
   );
   const dayIds = projectRows.flatMap(row => row.dayIds);
-  const dayRows = await readValidRows(dayIds.map(rowKeys.day), isDayRow);
-  const reports = await readValidRows(dayIds.map(rowKeys.report), isReportRow);
-  const {takes, damagedTakes} = await readTakes(reader, rowKeys, dayRows);
+  const dayRows = getValidRows(dayIds.map(rowKeys.day), isDayRow);
+  const reports = getValidRows(dayIds.map(rowKeys.report), isReportRow);
+  const {takes, damagedTakes} = buildTakes(lookup, rowKeys, dayRows);
 
   const state = {
     ...createEmptyState(),
@@ -150,18 +146,20 @@ async function readSlices(reader, {version, projectIds}) {
 }
 
 /**
- * Reads every row that the index references, directly or not.
+ * Reads the index, then all rows of its version in one pass. `keys` lists every key in storage.
  * Resolves `{version, state, damagedTakes, referencedKeys}`.
  * Each damaged take is `{dayId, takeId, index}`.
  */
-export async function readStoredData(keyValueStorage) {
-  const reader = createReader(keyValueStorage);
-  const index = await readIndex(reader);
-  const {state, damagedTakes} = await readSlices(reader, index);
+export async function readStoredData(keyValueStorage, keys) {
+  const index = await readIndex(keyValueStorage);
+  const prefix = getKeyPrefix(index.version);
+  const versionKeys = keys.filter(key => key.startsWith(prefix));
+  const lookup = createRowLookup(await readRows(keyValueStorage, versionKeys));
+  const {state, damagedTakes} = buildSlices(lookup, index);
   return {
     version: index.version,
     state,
     damagedTakes,
-    referencedKeys: reader.foundKeys,
+    referencedKeys: lookup.foundKeys.concat(INDEX_KEY),
   };
 }
