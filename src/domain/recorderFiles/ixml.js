@@ -11,6 +11,8 @@ const parser = new XMLParser({
   htmlEntities: true,
   // Any element can be repeated: Wave Agent writes TIMESTAMP_SAMPLE_RATE twice.
   isArray: () => true,
+  // Otherwise the parser builds a path string for each callback, and none reads it.
+  jPath: false,
 });
 
 function parseRootElement(text) {
