@@ -1,13 +1,15 @@
-import {getFileNameKey, getLabelKey} from './keys';
+import {getFileNameKey, getLabelKey, groupByKeys} from './keys';
 
 // A group holds the first value that any of its recordings has for each of these.
 const GROUP_FIELDS = ['date', 'familyUid', 'isExportedTake', 'startTc'];
 
 function listGroupKeys(recording) {
-  const {familyUid, startTc, fileName} = recording;
+  const {familyUid, startTc, date, fileName} = recording;
   const labelKey = getLabelKey(recording);
   return [
     familyUid && `family ${familyUid}`,
+    // A key holds only its latest group, which can be of another date.
+    startTc && `start ${startTc} ${date}`,
     startTc && `start ${startTc}`,
     fileName && `file ${getFileNameKey(fileName)}`,
   ]
@@ -15,7 +17,19 @@ function listGroupKeys(recording) {
     .map(key => `${labelKey}\n${key}`);
 }
 
-function canJoinGroup(group, recording) {
+/** Returns the start timecodes that several labels share, as when a recorder's timecode is stopped. */
+function findSharedStarts(recordings) {
+  const recordingsByStart = groupByKeys(recordings, ({startTc}) => [startTc]);
+  const hasSeveralLabels = ([first, ...others]) =>
+    others.some(other => getLabelKey(other) !== getLabelKey(first));
+  return new Set(
+    [...recordingsByStart.keys()].filter(startTc =>
+      hasSeveralLabels(recordingsByStart.get(startTc)),
+    ),
+  );
+}
+
+function canJoinGroup(group, recording, sharedStarts) {
   const isDifferent = field =>
     Boolean(group[field] && recording[field]) &&
     group[field] !== recording[field];
@@ -24,6 +38,7 @@ function canJoinGroup(group, recording) {
   return (
     !isDifferent('date') &&
     (isSameFamily || !isDifferent('startTc')) &&
+    !(isDifferent('familyUid') && sharedStarts.has(recording.startTc)) &&
     !(group.isExportedTake && recording.isExportedTake)
   );
 }
@@ -88,13 +103,17 @@ function mergeGroup(group) {
  * that share their label and their family, start timecode or file name.
  */
 export function mergeRecordings(recordings) {
+  const sharedStarts = findSharedStarts(recordings);
   const groups = new Set();
   const groupByKey = new Map();
   for (const recording of recordings) {
     const keys = listGroupKeys(recording);
     const existingGroup = keys
       .map(key => groupByKey.get(key))
-      .find(candidate => candidate && canJoinGroup(candidate, recording));
+      .find(
+        candidate =>
+          candidate && canJoinGroup(candidate, recording, sharedStarts),
+      );
     const group = existingGroup ?? {recordings: []};
     group.recordings.push(recording);
     for (const field of GROUP_FIELDS) {

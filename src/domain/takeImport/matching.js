@@ -4,7 +4,14 @@ import {getFileNameKey, getLabelKey, groupByKeys} from './keys';
 
 // A file counter can restart on a new card, so a name can recur later in the day.
 const MAX_RELABELLED_DISTANCE_SECONDS = 5 * 60;
-const TIE_BREAK_FIELDS = ['take', 'fileName', 'note', 'circled', 'falseStart'];
+const TIE_BREAK_FIELDS = [
+  'take',
+  'fileName',
+  'endTc',
+  'note',
+  'circled',
+  'falseStart',
+];
 
 function getSeconds(timecode) {
   const fields = splitTimecode(timecode ?? '');
@@ -71,6 +78,11 @@ const SAME_NAME_AND_LABEL = {
     nameKeys.map(key => `${key}\n${labelKey}`),
 };
 
+const SAME_NAME_LABEL_AND_START = {
+  listKeys: candidate =>
+    appendStartTc(SAME_NAME_AND_LABEL.listKeys(candidate), candidate),
+};
+
 const SAME_NAME = {
   listKeys: candidate => candidate.nameKeys,
   canMatch: (logged, recorded) =>
@@ -98,7 +110,7 @@ const SAME_LABEL = {
   canMatch: (logged, recorded) => !isOtherRecording(logged, recorded),
 };
 
-const EXACT_RULES = [IDENTICAL, SAME_NAME_AND_START];
+const EXACT_RULES = [IDENTICAL, SAME_NAME_LABEL_AND_START, SAME_NAME_AND_START];
 const LOOSE_RULES = [
   SAME_NAME_AND_LABEL,
   SAME_NAME,
@@ -162,13 +174,10 @@ export function matchTakes(loggedTakes, recordedTakes) {
   const sameDayCandidates = recorded.filter(({take}) => !take.isOtherDay);
   const otherDayCandidates = recorded.filter(({take}) => take.isOtherDay);
 
-  for (const rule of EXACT_RULES) {
-    applyRule(rule, logged, [...sameDayCandidates, ...otherDayCandidates]);
-  }
-  // Names and labels recur on other days, whose files get only the takes that remain.
-  for (const candidates of [sameDayCandidates, otherDayCandidates]) {
-    for (const rule of LOOSE_RULES) {
-      applyRule(rule, logged, candidates);
+  // Names, labels and stopped timecodes recur on other days, whose files get only the takes that remain.
+  for (const rules of [EXACT_RULES, LOOSE_RULES]) {
+    for (const candidates of [sameDayCandidates, otherDayCandidates]) {
+      rules.forEach(rule => applyRule(rule, logged, candidates));
     }
   }
   return recorded.map(({match}) => match?.take);

@@ -84,6 +84,15 @@ it('distinguishes duplicate takes without a timecode by their notes', () => {
   ]);
 });
 
+it('distinguishes takes with one start timecode by their ends', () => {
+  const fieldSets = ['00:00:04:00', '00:02:00:00'].map(endTc => ({
+    startTc: '00:00:00:00',
+    endTc,
+  }));
+  const rows = fieldSets.map(fields => ({...fields, isExportedTake: true}));
+  expect(listMatchIndexes(fieldSets, rows.reverse())).toEqual([1, 0]);
+});
+
 describe('a false start with the label of the next take', () => {
   const FILES = [
     {endTc: '10:00:04:00'},
