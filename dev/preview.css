@@ -62,3 +62,8 @@ input {
 textarea {
   field-sizing: content;
 }
+
+/* react-native-web ignores selectionColor. */
+::selection {
+  background: #c87d4880;
+}

@@ -1,5 +1,6 @@
 import {MAX_NAME_LENGTH, MAX_TRACK_COUNT} from '../../src/constants/limits';
 import {toCalendarDate} from '../../src/domain/calendarDate';
+import {createId} from '../../src/domain/records';
 import {
   buildAbbreviation,
   buildCastMember,
@@ -13,6 +14,7 @@ import {buildSampleTakes} from './sampleTakes';
 /** One project with long names everywhere and 16 tracks, for checking layouts. */
 export function buildLongNamesState() {
   const project = buildProject({
+    id: createId(),
     name: 'Night Run II: The Extraordinarily Long Way Home Through the Northern Territories',
     production: 'Vereinigtehafenlichtfilmproduktionsgesellschaft'
       .repeat(3)
@@ -20,12 +22,14 @@ export function buildLongNamesState() {
     frameRate: '23.976',
   });
   const day = buildDay({
+    projectId: project.id,
     dayNumber: 128,
     date: toCalendarDate(Date.now()),
     location: 'Disused harbour authority maintenance garage, lower level',
   });
   const cast = Array.from({length: MAX_TRACK_COUNT}, (_, index) =>
     buildCastMember({
+      projectId: project.id,
       character: `Detective Superintendent ${index + 1}`,
       name: 'Maximiliana Featherstonehaugh-Okonkwo',
     }),
@@ -55,6 +59,7 @@ export function buildLongNamesState() {
     trackTemplate: tracks,
     abbreviations: [
       buildAbbreviation({
+        projectId: project.id,
         shortcut: 'genhum22',
         expansion:
           'generator hum from the lighting truck, reported to the first assistant director',

@@ -1,3 +1,6 @@
+import {buildDay, buildState, buildTakes} from '../../test/builders';
+import {connectBridge, openRecorderTab} from '../support/recorder';
+import {openReportPreview} from '../support/report';
 import {test} from '../support/test';
 
 for (const seed of ['sample', 'long']) {
@@ -48,4 +51,35 @@ test('duplicate take and track change', async ({app}) => {
   await app.captureScreen('report-duplicate');
   await app.pressButton(/^New take/);
   await app.captureScreen('report-track-change');
+});
+
+test('outdated report', async ({app}) => {
+  await app.openSeedProject();
+  await openReportPreview(app);
+  await app.pressButton('Back');
+  await app.pressControl('checkbox', 'Circle take 12 / B / 1');
+  await app.captureScreen('report-outdated');
+  await app.pressButton(/^Shooting day:/);
+  await app.pressButton('Edit days');
+  await app.captureScreen('days-report-state');
+});
+
+test('past day', async ({app}) => {
+  await app.openApp({
+    state: buildState({
+      days: [buildDay({date: '2026-11-18'})],
+      takes: buildTakes(3),
+    }),
+  });
+  await app.captureScreen('report-past-day');
+});
+
+test('automatic take while the editor is open', async ({app, page}) => {
+  await openRecorderTab(app);
+  await connectBridge(app);
+  await app.pressTab('Report');
+  await app.pressButton(/^Take .*Door slam/);
+  await page.evaluate(() => window.preview.fakes.bridge.startRecording());
+  await app.getControl('button', 'Open').waitFor();
+  await app.captureScreen('editor-newer-take');
 });

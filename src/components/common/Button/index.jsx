@@ -34,7 +34,9 @@ export default function Button({
     <Touchable
       label={accessibilityLabel}
       aria-busy={isLoading}
-      isDisabled={isDisabled || isLoading}
+      isDisabled={isDisabled}
+      // A loading button ignores presses, but is not dimmed.
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={[
         styles.button,
