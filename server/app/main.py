@@ -13,7 +13,7 @@ from app.api.routes import auth, files, health
 from app.core.config import Settings
 from app.core.database import open_engine
 from app.core.errors import ErrorCode
-from app.core.limits import MAX_CONCURRENT_LOGINS
+from app.core.limits import MAX_CONCURRENT_LOGINS, MAX_UPLOAD_THREADS
 from app.core.security import create_signing_key
 from app.services.accounts import AccountLoader
 from app.storage.staging import prepare_staging_directory
@@ -24,13 +24,15 @@ async def open_context(_app: FastAPI) -> AsyncIterator[dict[str, AppContext]]:
     """Create the worker's resources at startup. Invalid settings abort the startup."""
     settings = Settings()
     prepare_staging_directory(settings.storage_directory)
+    upload_limiter = CapacityLimiter(MAX_UPLOAD_THREADS)
     with open_engine(settings.database_url) as engine:
         context = AppContext(
             storage_directory=settings.storage_directory,
             signing_key=create_signing_key(settings.secret_key),
             engine=engine,
-            account_loader=AccountLoader(engine),
+            account_loader=AccountLoader(engine, upload_limiter),
             login_limiter=CapacityLimiter(MAX_CONCURRENT_LOGINS),
+            upload_limiter=upload_limiter,
         )
         yield {"context": context}
 
@@ -44,6 +46,8 @@ def create_app() -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         # The schema is published as server/openapi.json.
         openapi_url=None,
+        # Otherwise every request looks up the three OpenTelemetry providers.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.add_middleware(BodyLimitMiddleware)
     add_error_handlers(app)

@@ -24,6 +24,7 @@ class AppContext:
     engine: Engine
     account_loader: AccountLoader
     login_limiter: CapacityLimiter
+    upload_limiter: CapacityLimiter
 
 
 async def get_context(request: Request) -> AppContext:
@@ -35,7 +36,9 @@ ContextDep = Annotated[AppContext, Depends(get_context)]
 BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_current_account(context: ContextDep, bearer: BearerDep) -> Account:
+async def authenticate_bearer(
+    context: AppContext, bearer: HTTPAuthorizationCredentials | None
+) -> Account:
     if bearer is None:
         raise ApiError(ErrorCode.INVALID_ACCESS_TOKEN, "Authorization must hold a bearer token")
     try:
@@ -48,6 +51,3 @@ async def get_current_account(context: ContextDep, bearer: BearerDep) -> Account
     if account is None:
         raise ApiError(ErrorCode.INVALID_ACCESS_TOKEN, "access token is revoked")
     return account
-
-
-AccountDep = Annotated[Account, Depends(get_current_account)]

@@ -21,6 +21,8 @@ MAX_LOGIN_FAILURES_PER_ADDRESS = 100
 LOGIN_FAILURE_WINDOW = timedelta(minutes=15)
 # Per worker. One Argon2 verification allocates 64 MiB.
 MAX_CONCURRENT_LOGINS = 2
+# Per worker. More threads only contend for the GIL. Receiving a body does not occupy one.
+MAX_UPLOAD_THREADS = 8
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)

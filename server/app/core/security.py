@@ -2,7 +2,9 @@
 
 import hashlib
 import secrets
+import time
 from datetime import datetime
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
@@ -15,6 +17,7 @@ from pydantic import SecretStr
 Audience = Literal["access", "download"]
 
 JWT_ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 1024
 
 _password_hasher = PasswordHasher()
 
@@ -51,6 +54,16 @@ def sign_token(
 
 def verify_token(token: str, audience: Audience, signing_key: jwt.Key) -> UUID:
     """Return the subject id of `token`, or raise `jwt.InvalidTokenError`."""
+    subject_id, expiry_timestamp = _decode_token(token, audience, signing_key)
+    # A token can expire while it is in the cache.
+    if expiry_timestamp <= time.time():
+        raise jwt.ExpiredSignatureError("token is expired")
+    return subject_id
+
+
+@lru_cache(DECODED_TOKEN_CACHE_SIZE)
+def _decode_token(token: str, audience: Audience, signing_key: jwt.Key) -> tuple[UUID, int]:
+    """Return the subject id and the expiry of a valid `token`. Rejections are not cached."""
     claims = jwt.decode(
         token,
         signing_key,
@@ -58,4 +71,4 @@ def verify_token(token: str, audience: Audience, signing_key: jwt.Key) -> UUID:
         audience=audience,
         options={"require": ["sub", "exp"]},
     )
-    return UUID(claims["sub"])
+    return UUID(claims["sub"]), claims["exp"]

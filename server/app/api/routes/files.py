@@ -1,11 +1,11 @@
 from datetime import UTC, datetime
 
 import jwt
+from anyio import to_thread
 from fastapi import APIRouter, Request
-from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 
-from app.api.deps import AccountDep, ContextDep
+from app.api.deps import BearerDep, ContextDep, authenticate_bearer
 from app.api.error_responses import declare_errors
 from app.api.upload_form import UPLOAD_FORM_OPENAPI, read_upload_form
 from app.core.errors import ApiError, ErrorCode
@@ -38,12 +38,19 @@ router = APIRouter(tags=["files"])
         ErrorCode.STORAGE_FULL,
     ),
 )
-async def upload_file(request: Request, context: ContextDep, account: AccountDep) -> UploadResponse:
+async def upload_file(request: Request, context: ContextDep, bearer: BearerDep) -> UploadResponse:
     """Store a PDF under the account's root. The same path again replaces the file atomically."""
+    account = await authenticate_bearer(context, bearer)
     async with read_upload_form(request) as form:
         path = parse_upload_path(form.path)
-        upload = await run_in_threadpool(
-            store_upload, context.engine, context.storage_directory, account, path, form.file.file
+        upload = await to_thread.run_sync(
+            store_upload,
+            context.engine,
+            context.storage_directory,
+            account,
+            path,
+            form.file.file,
+            limiter=context.upload_limiter,
         )
     # A token's expiry has a resolution of one second.
     link_expires_at = datetime.now(UTC).replace(microsecond=0) + DOWNLOAD_LINK_LIFETIME
