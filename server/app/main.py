@@ -1,5 +1,6 @@
 """Application factory: `uvicorn --factory app.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -18,11 +19,22 @@ from app.core.security import create_signing_key
 from app.services.accounts import AccountLoader
 from app.storage.staging import prepare_staging_directory
 
+# The default of 700 objects is below what concurrent uploads keep alive, so each collection
+# would promote them and bring the next full collection closer.
+GC_THRESHOLD_OBJECTS = 20_000
+
+
+def configure_garbage_collector() -> None:
+    # Full collections then skip the objects that the imports created.
+    gc.freeze()
+    gc.set_threshold(GC_THRESHOLD_OBJECTS)
+
 
 @asynccontextmanager
 async def open_context(_app: FastAPI) -> AsyncIterator[dict[str, AppContext]]:
     """Create the worker's resources at startup. Invalid settings abort the startup."""
     settings = Settings()
+    configure_garbage_collector()
     prepare_staging_directory(settings.storage_directory)
     upload_limiter = CapacityLimiter(MAX_UPLOAD_THREADS)
     with open_engine(settings.database_url) as engine:
